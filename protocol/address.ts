@@ -11,12 +11,16 @@ export interface ConnectorAddress {
 const MAX_ADDRESS_LENGTH = 300;
 const MAX_PORT = 65_535;
 const ADDRESS_PATTERN = /^(?:https?:\/\/)?(?:\[([^\]]+)\]|([^:/]+))(?::(\d{1,5}))?\/*$/;
-const HOSTNAME_PATTERN = /^(?:[a-z0-9_](?:[a-z0-9_-]*[a-z0-9])?\.)*[a-z](?:[a-z0-9_-]*[a-z0-9])?$/;
-const ipv4Schema = z.ipv4();
+const HOSTNAME_PATTERN = /^[\w-]+(?:\.[\w-]+)*$/;
+const NUMERIC_HOST_PATTERN = /^[\d.]+$/;
 
 /** `z.ipv6()` parses with URL, which React Native implements only in part. */
 function isIpv6Address(text: string): boolean {
   return z.regexes.ipv6.test(text);
+}
+
+function isNameOrIpv4Address(text: string): boolean {
+  return NUMERIC_HOST_PATTERN.test(text) ? z.regexes.ipv4.test(text) : HOSTNAME_PATTERN.test(text);
 }
 
 /** Parses an address as people type or paste it. Returns undefined if it is not one. */
@@ -31,9 +35,7 @@ export function parseConnectorAddress(input: string): ConnectorAddress | undefin
   const [, ipv6Host, otherHost = '', portText] = ADDRESS_PATTERN.exec(text) ?? [];
   const host = ipv6Host ?? otherHost.replace(/\.$/, '');
   const port = portText === undefined ? DEFAULT_CONNECTOR_PORT : Number(portText);
-  const isValidHost = ipv6Host
-    ? isIpv6Address(host)
-    : ipv4Schema.safeParse(host).success || HOSTNAME_PATTERN.test(host);
+  const isValidHost = ipv6Host ? isIpv6Address(host) : isNameOrIpv4Address(host);
   return isValidHost && port >= 1 && port <= MAX_PORT ? { host, port } : undefined;
 }
 

@@ -1,7 +1,7 @@
 import { Decimal } from 'decimal.js';
 
 import type { Control } from '../form';
-import { convertToNumber, type NumberValue, type Value } from './operations';
+import { convertToNumber, removeRoundingError, type Value } from './operations';
 
 const MAX_SIGNIFICANT_DIGITS = 15;
 const MAX_MAGNITUDE = '1e15';
@@ -21,7 +21,7 @@ function roundToScale(number: Decimal, scale: number): string {
   return number.toDecimalPlaces(scale, Decimal.ROUND_HALF_UP).toFixed(scale);
 }
 
-function getDisplayValue({ number, scale }: NumberValue): string {
+function getDisplayValue(number: Decimal, scale: number | null): string {
   const rounded = number.toSignificantDigits(MAX_SIGNIFICANT_DIGITS, Decimal.ROUND_HALF_UP);
   if (scale === null) return rounded.toFixed();
   const maxScale = Math.max(0, MAX_SIGNIFICANT_DIGITS - 1 - rounded.e);
@@ -32,9 +32,10 @@ export function createFormulaResult(control: Control, expressionValue: Value): F
   const value = convertToNumber(expressionValue);
   if (value.kind === 'division_by_zero' || value.kind === 'unavailable') return value;
   if (value.kind !== 'number') return { kind: 'empty' };
-  if (value.number.abs().greaterThan(MAX_MAGNITUDE)) return { kind: 'out_of_range' };
-  const displayValue = getDisplayValue(value);
+  const number = removeRoundingError(value);
+  if (number.abs().greaterThan(MAX_MAGNITUDE)) return { kind: 'out_of_range' };
+  const displayValue = getDisplayValue(number, value.scale);
   const storedScale = control.dataType === 'int' ? 0 : (control.scale ?? value.scale);
-  const storedValue = storedScale === null ? displayValue : roundToScale(value.number, storedScale);
+  const storedValue = storedScale === null ? displayValue : roundToScale(number, storedScale);
   return { kind: 'number', displayValue, storedValue };
 }

@@ -7,6 +7,8 @@ import type { AggregateFunction, ArithmeticOperator, ComparisonOperator } from '
 /** Sums and products of database values stay exact at this precision. */
 const PreciseDecimal = Decimal.clone({ precision: 100, rounding: Decimal.ROUND_HALF_UP });
 
+const QUOTIENT_SCALE = 60;
+
 export interface NumberValue {
   kind: 'number';
   number: Decimal;
@@ -33,6 +35,11 @@ export function createNumberValue(text: string): Value {
   if (canonicalNumber === undefined) return EMPTY;
   const number = new PreciseDecimal(canonicalNumber);
   return { kind: 'number', number, scale: getScale(canonicalNumber) };
+}
+
+/** Drops the last digits of a quotient, where its rounding error is, so that 1/3*3 equals 1. */
+export function removeRoundingError({ number, scale }: NumberValue): Decimal {
+  return scale === null ? number.toDecimalPlaces(QUOTIENT_SCALE) : number;
 }
 
 export function convertToNumber(value: Value): Value {
@@ -64,7 +71,7 @@ function combineNumbers(
   right: NumberValue,
 ): Value {
   if (operator === '/') {
-    if (right.number.isZero()) return { kind: 'division_by_zero' };
+    if (removeRoundingError(right).isZero()) return { kind: 'division_by_zero' };
     return { kind: 'number', number: left.number.dividedBy(right.number), scale: null };
   }
   const scales = left.scale === null || right.scale === null ? null : [left.scale, right.scale];
@@ -116,7 +123,7 @@ function getOrder(left: Value, right: Value): number | undefined {
   const leftNumber = convertToNumber(left);
   const rightNumber = convertToNumber(right);
   if (leftNumber.kind !== 'number' || rightNumber.kind !== 'number') return undefined;
-  return leftNumber.number.comparedTo(rightNumber.number);
+  return removeRoundingError(leftNumber).comparedTo(removeRoundingError(rightNumber));
 }
 
 const ORDER_TESTS: Record<ComparisonOperator, (order: number) => boolean> = {
