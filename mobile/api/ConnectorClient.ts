@@ -14,6 +14,9 @@ import type { FormDefinition } from '@rowpad/protocol/form';
 import type { ImageFormat } from '@rowpad/protocol/imageFormat';
 import type { FormRecord } from '@rowpad/protocol/record';
 
+/** A request that takes longer counts as `unreachable`. */
+export const REQUEST_TIMEOUT_MS = 15_000;
+
 export interface TaggedRecordPage extends RecordPage {
   etag: string;
 }
