@@ -38,6 +38,8 @@ export interface FileStore {
 export interface Clock {
   /** Epoch milliseconds. The user can move it in either direction. */
   getNow(): number;
+  /** Milliseconds since the phone booted. The user cannot move it; it may pause in deep sleep. */
+  getUptime(): number;
   /** Returns a function that cancels the timer. */
   startTimer(delayMs: number, callback: () => void): Unsubscribe;
 }
@@ -83,6 +85,8 @@ export interface ViewfinderProps {
   style?: StyleProp<ViewStyle>;
   isTorchOn: boolean;
   onReady?(): void;
+  /** The camera could not start. */
+  onError?(): void;
   /** Scanning is on while this is set. */
   onBarcode?(barcode: Barcode): void;
 }
