@@ -5,6 +5,8 @@ export const lightColors = {
   secondaryText: '#5b6b80',
   border: '#e2e8f0',
   fill: '#f1f5f9',
+  onFill: '#5b6b80',
+  selectedSegment: '#ffffff',
   inputFill: '#f8fafc',
   inputBorder: '#cbd5e1',
   headerStart: '#2A6E3F',
@@ -27,6 +29,7 @@ export const lightColors = {
   infoText: '#1e40af',
   backdrop: 'rgba(15, 23, 42, 0.55)',
   shadow: 'rgba(15, 23, 42, 0.1)',
+  floatingShadow: 'rgba(15, 23, 42, 0.22)',
   tabBar: 'rgba(255, 255, 255, 0.88)',
   // A signature is dark ink on opaque white, and a viewfinder is black, in both themes.
   paper: '#ffffff',
@@ -34,6 +37,8 @@ export const lightColors = {
   viewfinder: '#000000',
   onViewfinder: '#ffffff',
   viewfinderButton: 'rgba(0, 0, 0, 0.55)',
+  transparent: 'transparent',
+  brandMark: '#2A6E3F',
   brandHighlight: '#4ade80',
 };
 
@@ -47,6 +52,8 @@ export const darkColors: Colors = {
   secondaryText: '#94a3b8',
   border: '#334155',
   fill: '#334155',
+  onFill: '#cbd5e1',
+  selectedSegment: '#0f172a',
   inputFill: '#0f172a',
   inputBorder: '#475569',
   headerStart: '#1d4d2c',
@@ -63,5 +70,6 @@ export const darkColors: Colors = {
   infoText: '#bfdbfe',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.35)',
+  floatingShadow: 'rgba(0, 0, 0, 0.5)',
   tabBar: 'rgba(30, 41, 59, 0.88)',
 };

@@ -1,0 +1,87 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/context/ThemeContext';
+import { radii, sizes, spacing } from '@/styles/metrics';
+import { text } from '@/text';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useScreenLayout } from './useScreenLayout';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?(): void;
+  /** One or two IconButtons of variant `header`. */
+  headerActions?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, onBack, headerActions }: ScreenHeaderProps) {
+  const { colors } = useTheme();
+  const { isLandscape, insets, sideMargin } = useScreenLayout();
+  const lineCount = isLandscape ? 1 : 2;
+  return (
+    <LinearGradient
+      colors={[colors.headerStart, colors.headerEnd]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[
+        styles.header,
+        isLandscape ? styles.landscapeHeader : styles.portraitHeader,
+        { paddingHorizontal: sideMargin },
+        { paddingTop: insets.top + (isLandscape ? spacing.xs : spacing.md) },
+      ]}
+    >
+      {onBack && (
+        <IconButton
+          variant="header"
+          icon="chevron-back"
+          label={text.common.back}
+          onPress={onBack}
+        />
+      )}
+      <View style={[styles.titles, isLandscape && styles.landscapeTitles]}>
+        <AppText
+          role="heading"
+          variant={onBack || isLandscape ? 'title' : 'screenTitle'}
+          color="onHeader"
+          numberOfLines={lineCount}
+          style={styles.shrinking}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="caption"
+            color="onHeader"
+            numberOfLines={lineCount}
+            style={styles.shrinking}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {headerActions}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  portraitHeader: {
+    paddingBottom: sizes.headerOverlap + spacing.lg,
+    borderBottomLeftRadius: radii.header,
+    borderBottomRightRadius: radii.header,
+  },
+  landscapeHeader: { paddingBottom: spacing.xs },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  landscapeTitles: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.md,
+  },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/styles/metrics';
+
+/** Follows rotation. `sideMargin` clears the notch and centres the content on a tablet. */
+export function useScreenLayout() {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isLandscape = width > height;
+  const maxWidth = isLandscape ? sizes.maxLandscapeContentWidth : sizes.maxPortraitContentWidth;
+  const safeMargin = Math.max(insets.left, insets.right) + sizes.screenMargin;
+  return {
+    isLandscape,
+    insets,
+    sideMargin: Math.max(safeMargin, (width - maxWidth) / 2),
+    bottomMargin: Math.max(insets.bottom, spacing.md),
+  };
+}
+
+/** The contentContainerStyle of a screen's scroll view or list. */
+export function useScreenContentStyle({ hasFloatingControl = false } = {}) {
+  const { sideMargin, bottomMargin } = useScreenLayout();
+  const floatingHeight = hasFloatingControl ? sizes.tabBar + spacing.lg : 0;
+  return {
+    gap: spacing.md,
+    paddingHorizontal: sideMargin,
+    paddingBottom: bottomMargin + floatingHeight + spacing.sm,
+  };
+}
