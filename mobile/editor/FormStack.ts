@@ -1,0 +1,186 @@
+import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Unsubscribe } from '@/device/types';
+import type { LocalRecord } from '@/models/LocalRecord';
+import type { Draft, RecordEdit } from '@/models/RecordEdit';
+import type { ConnectionSession, RecordDetail } from '@/sync/types';
+
+import { EditEvaluator, type EvaluationContext } from './EditEvaluator';
+import { applyChildEdit, findForm, isEmptyEdit } from './recordEdits';
+import { findIssues, RecordForm } from './RecordForm';
+
+interface FormStackOptions extends Pick<EvaluationContext, 'forms' | 'separators'> {
+  session: Pick<ConnectionSession, 'createChildrenQuery' | 'resolveKey'>;
+  /** The record's input comes from a draft. */
+  isRestored: boolean;
+  /** Called after any change of input, and when a child editor opens or closes. */
+  onChange(): void;
+}
+
+export interface OpenChild {
+  form: RecordForm;
+  subForm: SubForm;
+  stopQueries: Unsubscribe;
+}
+
+function getRowsKey(parent: RecordEdit, subFormId: string): string {
+  return JSON.stringify([parent.formId, parent.key, subFormId]);
+}
+
+/** The record's form, and the child editors that are open on top of it, outermost first. */
+export class FormStack {
+  readonly root: RecordForm;
+  readonly store: StoreApi<{ children: OpenChild[] }> = createStore(() => ({ children: [] }));
+  private readonly options: FormStackOptions;
+  private readonly storedRows = new Map<string, LocalRecord[]>();
+  private editEvaluator: EditEvaluator;
+
+  constructor(form: FormDefinition, edit: RecordEdit, options: FormStackOptions) {
+    this.options = options;
+    this.editEvaluator = this.createEvaluator(options.forms);
+    this.root = this.createForm(form, edit, undefined, options.isRestored);
+  }
+
+  get children(): OpenChild[] {
+    return this.store.getState().children;
+  }
+
+  get top(): RecordForm {
+    return this.children.at(-1)?.form ?? this.root;
+  }
+
+  get designs(): readonly FormDefinition[] {
+    return this.editEvaluator.context.forms;
+  }
+
+  isDirty(): boolean {
+    return this.root.isDirty() || this.children.some(({ form }) => form.isDirty());
+  }
+
+  /** Replaces the untouched record and its rows with a later read. */
+  replaceRecord(edit: RecordEdit, lists: RecordDetail['children']): void {
+    this.storedRows.clear();
+    this.storeRows(edit, lists);
+    this.editEvaluator = this.createEvaluator(this.designs);
+    this.root.reload(this.editEvaluator, this.root.record.form, edit);
+  }
+
+  /** Adds the lists that were not known yet. A known list stays as the user saw it. */
+  addStoredRows(parent: RecordEdit, lists: RecordDetail['children']): void {
+    if (this.storeRows(parent, lists)) this.setDesigns(this.designs);
+  }
+
+  /** Keeps all input. The editor of a row whose sub form was removed closes into its parent. */
+  setDesigns(forms: readonly FormDefinition[]): void {
+    const hasLink = ({ subForm }: OpenChild) =>
+      forms.some(({ subForms }) =>
+        subForms.some(({ id, formId }) => id === subForm.id && formId === subForm.formId),
+      );
+    while (!this.children.every(hasLink)) this.applyChild();
+    this.editEvaluator = this.createEvaluator(forms);
+    for (const form of [this.root, ...this.children.map((child) => child.form)]) {
+      const design = form.record.form;
+      form.reload(this.editEvaluator, findForm(forms, design.id) ?? design);
+    }
+  }
+
+  openChild(subForm: SubForm, edit: RecordEdit, isRestored = false): RecordForm | undefined {
+    const design = findForm(this.designs, subForm.formId);
+    // A second tap on a row arrives after its editor has opened.
+    const isRowOfTop = this.top.record.form.subForms.includes(subForm);
+    if (!design || !isRowOfTop) return undefined;
+    const form = this.createForm(design, edit, subForm, isRestored);
+    const stopQueries = this.startChildQueries(design, edit);
+    this.setChildren([...this.children, { form, subForm, stopQueries }]);
+    return form;
+  }
+
+  /** Closes the top child editor and drops its input. */
+  closeChild(): void {
+    this.children.at(-1)?.stopQueries();
+    this.setChildren(this.children.slice(0, -1));
+  }
+
+  /** Closes the top child editor and applies its input, with `overrides`, to its parent. */
+  applyChild(overrides: Partial<RecordEdit> = {}): void {
+    const child = this.children.at(-1);
+    if (!child) return;
+    const edit = { ...child.form.record.edit, ...overrides };
+    const parent = this.children.at(-2)?.form ?? this.root;
+    if (child.form.isDirty() || !isEmptyEdit(edit)) parent.applyChild(child.subForm.id, edit);
+    this.closeChild();
+  }
+
+  deleteChild(): void {
+    this.applyChild({ isDeleted: true, values: {}, lookupTexts: {}, children: {} });
+  }
+
+  /** Validates the top form, then opens the first of its edited rows that breaks a rule. */
+  async validateTop(): Promise<boolean> {
+    const form = this.top;
+    if (isEmptyEdit(form.record.edit)) return true;
+    if (!(await form.validate())) return false;
+    for (const { subForm, rows } of form.record.childLists) {
+      const row = rows.find((row) => !isEmptyEdit(row.edit) && findIssues(row, subForm).length > 0);
+      if (!row) continue;
+      await this.openChild(subForm, row.edit)?.validate();
+      return false;
+    }
+    return true;
+  }
+
+  /** The outermost open child, with the input of the editors above it applied. */
+  getOpenChildInput(): Draft['openChild'] {
+    return this.children.reduceRight<Draft['openChild']>((inner, { form, subForm }) => {
+      const { edit } = form.record;
+      const mergedEdit = inner ? applyChildEdit(edit, inner.subFormId, inner.edit) : edit;
+      return { subFormId: subForm.id, edit: mergedEdit };
+    }, null);
+  }
+
+  private setChildren(children: OpenChild[]): void {
+    this.store.setState({ children });
+    this.options.onChange();
+  }
+
+  private storeRows(parent: RecordEdit, lists: RecordDetail['children']): boolean {
+    const previousSize = this.storedRows.size;
+    for (const [subFormId, rows] of Object.entries(lists)) {
+      const rowsKey = getRowsKey(parent, subFormId);
+      if (rows && !this.storedRows.has(rowsKey)) this.storedRows.set(rowsKey, rows);
+    }
+    return this.storedRows.size > previousSize;
+  }
+
+  private startChildQueries(design: FormDefinition, edit: RecordEdit): Unsubscribe {
+    const { base } = edit;
+    if (!base) return () => undefined;
+    const stopFunctions = design.subForms.flatMap((subForm) => {
+      const query = this.options.session.createChildrenQuery(subForm, base);
+      const unsubscribe = query.store.subscribe(({ data, isLoading }) => {
+        if (!isLoading) this.addStoredRows(edit, { [subForm.id]: data });
+      });
+      query.start();
+      return [unsubscribe, () => query.stop()];
+    });
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  private createEvaluator(forms: readonly FormDefinition[]): EditEvaluator {
+    return new EditEvaluator({
+      forms,
+      separators: this.options.separators,
+      getStoredRows: (parent, id) => this.storedRows.get(getRowsKey(parent, id)) ?? null,
+      resolveKey: (formId, key) => this.options.session.resolveKey(formId, key),
+    });
+  }
+
+  private createForm(design: FormDefinition, edit: RecordEdit, link?: SubForm, isRestored = false) {
+    const form = new RecordForm(this.editEvaluator, design, edit, { link, isRestored });
+    form.store.subscribe(({ record }, previous) => {
+      if (record.edit !== previous.record.edit) this.options.onChange();
+    });
+    return form;
+  }
+}

@@ -1,0 +1,20 @@
+import type { LookupOption } from '@rowpad/protocol/record';
+import { foldSearchText } from '@rowpad/protocol/search';
+
+const foldedTextsByOptions = new WeakMap<readonly LookupOption[], string[]>();
+
+/** Folds the texts of `options` once for as long as that array lives. */
+export function getFoldedTexts(options: readonly LookupOption[]): string[] {
+  const texts =
+    foldedTextsByOptions.get(options) ?? options.map(({ text }) => foldSearchText(text));
+  foldedTextsByOptions.set(options, texts);
+  return texts;
+}
+
+/** The options whose text contains `search`, ignoring case, in their original order. */
+export function filterLookupOptions(options: LookupOption[], search: string): LookupOption[] {
+  const foldedSearch = foldSearchText(search.trim());
+  if (foldedSearch === '') return options;
+  const foldedTexts = getFoldedTexts(options);
+  return options.filter((_, index) => foldedTexts[index]?.includes(foldedSearch));
+}
