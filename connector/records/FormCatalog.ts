@@ -1,0 +1,70 @@
+import type { FormDefinition } from '@rowpad/protocol/form';
+
+import { ApiError } from '../http/ApiError';
+import type { ServerDependencies } from '../http/ServerDependencies';
+import type { TableSchema } from '../sources/Source';
+import { SourceError } from '../sources/SourceError';
+import { coalesceCalls } from './coalesceCalls';
+import { FormBinding } from './FormBinding';
+
+const SCHEMA_MAX_AGE_MS = 60_000;
+
+/** One set of forms against one reading of the schema. A form is bound on first use. */
+export class CatalogSnapshot {
+  readonly forms: readonly FormDefinition[];
+  private readonly tablesByName: Map<string, TableSchema>;
+  private readonly bindingsByFormId = new Map<string, FormBinding>();
+
+  constructor(forms: readonly FormDefinition[], tables: TableSchema[]) {
+    this.forms = forms;
+    this.tablesByName = new Map(tables.map((table) => [table.name, table]));
+  }
+
+  getBinding(formId: string): FormBinding {
+    const cachedBinding = this.bindingsByFormId.get(formId);
+    if (cachedBinding) return cachedBinding;
+    const form = this.forms.find(({ id }) => id === formId);
+    if (!form) throw new ApiError('unknown_form', `no form has id "${formId}"`);
+    const binding = new FormBinding(form, this.forms, this.tablesByName);
+    this.bindingsByFormId.set(formId, binding);
+    return binding;
+  }
+}
+
+/** Keeps the forms bound to the source's schema while either of them changes. */
+export class FormCatalog {
+  private readonly dependencies: ServerDependencies;
+  private readonly reload = coalesceCalls(() => this.loadSnapshot());
+  private snapshot: CatalogSnapshot | undefined;
+  private refreshTime = 0;
+
+  constructor(dependencies: ServerDependencies) {
+    this.dependencies = dependencies;
+  }
+
+  async getSnapshot(): Promise<CatalogSnapshot> {
+    if (this.snapshot?.forms !== this.dependencies.getForms()) return this.reload();
+    if (performance.now() >= this.refreshTime) {
+      this.refreshTime = performance.now() + SCHEMA_MAX_AGE_MS;
+      // No request waits for this refresh; if it fails, the present snapshot stays in use.
+      this.reload().catch(() => undefined);
+    }
+    return this.snapshot;
+  }
+
+  async getBinding(formId: string): Promise<FormBinding> {
+    return (await this.getSnapshot()).getBinding(formId);
+  }
+
+  /** Drops the snapshot if `error` shows that the schema has changed. */
+  handleError(error: unknown): void {
+    if (error instanceof SourceError && error.code === 'unknown_field') this.snapshot = undefined;
+  }
+
+  private async loadSnapshot(): Promise<CatalogSnapshot> {
+    const forms = this.dependencies.getForms();
+    this.snapshot = new CatalogSnapshot(forms, await this.dependencies.source.listTables());
+    this.refreshTime = performance.now() + SCHEMA_MAX_AGE_MS;
+    return this.snapshot;
+  }
+}

@@ -1,0 +1,119 @@
+import type { LimitFunction } from 'p-limit';
+
+import { coalesceCalls } from './coalesceCalls';
+import type { SerializedPage } from './RecordReader';
+
+const MIN_POLL_INTERVAL_MS = 200;
+/** A poll waits this many times as long as its query took. */
+const POLL_INTERVAL_FACTOR = 10;
+/** A page that takes longer to read is only polled, however often its table is written. */
+const SLOW_READ_MS = 250;
+
+interface HeldRequest {
+  resolve(changedPage: SerializedPage | undefined): void;
+  reject(error: unknown): void;
+}
+
+/** One query that devices watch. All of its held requests share each read. */
+export class WatchedPage {
+  private readonly readPage: (signal: AbortSignal) => Promise<SerializedPage>;
+  private readonly limitConcurrency: LimitFunction;
+  private readonly abortController = new AbortController();
+  /** Each of these has `latestPage`, and waits for a different one. */
+  private readonly heldRequests = new Set<HeldRequest>();
+  private readonly read = coalesceCalls(() => this.readAndNotify());
+  private latestPage: SerializedPage | undefined;
+  private lastReadDurationMs = Infinity;
+  private costMs = 0;
+  private pollTimer: NodeJS.Timeout | undefined;
+  private isReadDue = false;
+  private isReadQueued = false;
+
+  constructor(
+    readPage: (signal: AbortSignal) => Promise<SerializedPage>,
+    limitConcurrency: LimitFunction,
+  ) {
+    this.readPage = readPage;
+    this.limitConcurrency = limitConcurrency;
+  }
+
+  /** Resolves with the page once its ETag is not `etag`, or with undefined once `signal` aborts. */
+  async waitForChange(etag: string, signal: AbortSignal): Promise<SerializedPage | undefined> {
+    // `latestPage` may be older than the device's copy, so a mismatch needs a new read.
+    if (this.latestPage?.etag !== etag) {
+      const page = await this.read();
+      if (page.etag !== etag) return page;
+    }
+    if (signal.aborted) return undefined;
+    return new Promise((resolve, reject) => {
+      const heldRequest = { resolve, reject };
+      this.heldRequests.add(heldRequest);
+      signal.addEventListener('abort', () => {
+        this.heldRequests.delete(heldRequest);
+        resolve(undefined);
+      });
+      if (this.isReadDue) this.queueRead();
+    });
+  }
+
+  /** A page that shows the written record skips the queue of pages that only may have changed. */
+  handleWrite(recordKey: string | undefined): void {
+    if (this.costMs > SLOW_READ_MS) return;
+    const isShown = recordKey !== undefined && this.latestPage?.recordKeys.includes(recordKey);
+    if (isShown && this.heldRequests.size > 0) void this.readForHeldRequests();
+    else this.queueRead();
+  }
+
+  dispose(): void {
+    clearTimeout(this.pollTimer);
+    this.abortController.abort();
+  }
+
+  /** Without held requests the read stays due, and the next request to be held queues it. */
+  private queueRead(): void {
+    this.isReadDue = true;
+    if (this.isReadQueued || this.heldRequests.size === 0) return;
+    this.isReadQueued = true;
+    void this.limitConcurrency(async () => {
+      this.isReadQueued = false;
+      if (this.isReadDue && this.heldRequests.size > 0) await this.readForHeldRequests();
+    });
+  }
+
+  /** A failure reaches the held requests through `readAndNotify`. */
+  private readForHeldRequests(): Promise<unknown> {
+    return this.read().catch(() => undefined);
+  }
+
+  private async readAndNotify(): Promise<SerializedPage> {
+    clearTimeout(this.pollTimer);
+    this.isReadDue = false;
+    const startTime = performance.now();
+    try {
+      const page = await this.readPage(this.abortController.signal);
+      if (page.etag !== this.latestPage?.etag) {
+        this.latestPage = page;
+        this.releaseRequests((request) => request.resolve(page));
+      }
+      this.schedulePoll(performance.now() - startTime);
+      return page;
+    } catch (error) {
+      this.latestPage = undefined;
+      this.releaseRequests((request) => request.reject(error));
+      throw error;
+    }
+  }
+
+  private releaseRequests(settleRequest: (request: HeldRequest) => void): void {
+    this.heldRequests.forEach(settleRequest);
+    this.heldRequests.clear();
+  }
+
+  private schedulePoll(readDurationMs: number): void {
+    // The lesser of two readings, so that one stall does not make a cheap page slow to update.
+    this.costMs = Math.min(readDurationMs, this.lastReadDurationMs);
+    this.lastReadDurationMs = readDurationMs;
+    const intervalMs = Math.max(MIN_POLL_INTERVAL_MS, this.costMs * POLL_INTERVAL_FACTOR);
+    this.pollTimer = setTimeout(() => this.queueRead(), intervalMs).unref();
+  }
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { ApiError } from '../http/ApiError';
+import { assertStorableText } from '../http/assertions';
+import type { RowKey } from '../sources/Source';
+
+/** The `key` of a record, also used as a cursor: the value itself, or a JSON array of values. */
+export function encodeRowKey(key: RowKey): string {
+  return key.length === 1 ? key.join('') : JSON.stringify(key);
+}
+
+function parseCompositeKey(text: string, columnCount: number, parameterName: string): RowKey {
+  try {
+    return z.array(z.string()).length(columnCount).parse(JSON.parse(text));
+  } catch {
+    throw new ApiError(
+      'malformed_request',
+      `${parameterName} is not a key of ${columnCount} columns that this connector returned`,
+    );
+  }
+}
+
+export function decodeRowKey(text: string, columnCount: number, parameterName: string): RowKey {
+  const key = columnCount === 1 ? [text] : parseCompositeKey(text, columnCount, parameterName);
+  for (const value of key) assertStorableText(parameterName, value);
+  return key;
+}
