@@ -40,6 +40,11 @@ export function getReadableFields(
   return [...new Set(fields)];
 }
 
+/** A read-only control is still written once if it has a default, such as the device's user. */
+function isWrittenByDevice({ type, readOnly, defaultValue }: Control): boolean {
+  return type !== 'label' && (!readOnly || defaultValue !== undefined);
+}
+
 /** Every column that a device may write through `form`. The connector alone writes the stamps. */
 export function getWritableFields(
   form: FormDefinition,
@@ -50,9 +55,7 @@ export function getWritableFields(
     Object.keys(control.lookup?.copyFields ?? {}),
   );
   const fields = [
-    ...form.controls
-      .filter((control) => control.type !== 'label' && !control.readOnly)
-      .flatMap(getControlFields),
+    ...form.controls.filter(isWrittenByDevice).flatMap(getControlFields),
     ...copiedFields,
     ...findParentLinks(form, forms).map((link) => link.childField),
   ];

@@ -2,6 +2,7 @@ import { captureText } from './capture';
 import { commonText, valueText } from './common';
 import { errorText } from './errors';
 import { lockText } from './lock';
+import { pdfText } from './pdf';
 import { settingsText } from './settings';
 
 /** Everything that the app's users read. */
@@ -10,6 +11,7 @@ export const text = {
   common: commonText,
   errors: errorText,
   lock: lockText,
+  pdf: pdfText,
   settings: settingsText,
   values: valueText,
 };
