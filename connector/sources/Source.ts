@@ -98,6 +98,8 @@ export interface Source {
   listTables(): Promise<TableSchema[]>;
   /** Whether `columns` are never null and identify each row. */
   isUniqueKey(table: string, columns: string[]): Promise<boolean>;
+  /** Names the rows for which `isUniqueKey` is false, in a source that can. */
+  describeKeyProblem?(table: string, columns: string[]): Promise<string | undefined>;
   /** Rows in key order. A key or filter value that the column cannot hold matches no row. */
   readRows(selection: RowSelection, query: RowQuery, signal?: AbortSignal): Promise<SourceRow[]>;
   readBlob(selection: RowSelection, key: RowKey, column: string): Promise<Uint8Array | null>;

@@ -1,0 +1,191 @@
+import type {
+  RowKey,
+  RowQuery,
+  RowSelection,
+  Source,
+  SourceRow,
+  SourceTransaction,
+  TableSchema,
+  TransactionOutcome,
+} from '../Source';
+import { SourceError } from '../SourceError';
+import { Catalog, findColumn } from './Catalog';
+import { enforceTimeout, executeStatement } from './compileStatement';
+import { ConnectionPool } from './ConnectionPool';
+import { createUnavailableError, DriverError } from './DriverError';
+import { encodeKey } from './encodeValues';
+import { explainWriteFailure } from './explainWriteFailure';
+import { compileBlobSelect, compileKeyViolationSelect } from './readStatements';
+import { RowReader } from './RowReader';
+import type { SqlConnection } from './SqlConnection';
+import type { Lane, SqlDialect } from './SqlDialect';
+import { SqlTransaction, type TransactionStep } from './SqlTransaction';
+
+/** For reading a whole schema or a whole table, which no device waits for. */
+const INSPECTION_TIMEOUT_MS = 120_000;
+
+const OUTCOME_BY_STATUS: Record<string, TransactionOutcome> = {
+  committed: 'committed',
+  aborted: 'aborted',
+  'in progress': 'in_progress',
+};
+
+function isSchemaMismatch(error: unknown): boolean {
+  return error instanceof SourceError && error.code === 'unknown_field';
+}
+
+/** The engine could not convert a parameter, such as a malformed key, to its column's type. */
+function isParameterRefused(error: unknown): boolean {
+  return error instanceof DriverError && error.failure.parameterIndex !== undefined;
+}
+
+function getLane({ search, filter }: RowQuery): Lane {
+  if (search) return 'search';
+  return filter ? 'filter' : 'read';
+}
+
+/** A Source on any SQL engine. */
+class SqlSource implements Source {
+  private readonly pool: ConnectionPool;
+  private catalog?: Catalog;
+
+  constructor(private readonly dialect: SqlDialect) {
+    this.pool = new ConnectionPool(dialect);
+  }
+
+  async listTables(): Promise<TableSchema[]> {
+    return (await this.loadCatalog()).listTables();
+  }
+
+  isUniqueKey(table: string, keyColumns: string[]): Promise<boolean> {
+    return this.read('search', async (connection, catalog) => {
+      const selection = catalog.resolveSelection({ table, keyColumns, columns: [], lookups: [] });
+      if (keyColumns.length === 0) return false;
+      const isRequired = selection.keyColumns.every((column) => !column.schema.isNullable);
+      if (selection.isKeyEnforced && isRequired) return true;
+      const statement = compileKeyViolationSelect(selection);
+      const options = { timeoutMs: INSPECTION_TIMEOUT_MS };
+      return (await executeStatement(connection, statement, {}, options)).rows.length === 0;
+    });
+  }
+
+  async readRows(
+    rowSelection: RowSelection,
+    query: RowQuery,
+    signal?: AbortSignal,
+  ): Promise<SourceRow[]> {
+    const effectiveQuery = query.search?.text === '' ? { ...query, search: undefined } : query;
+    try {
+      return await this.read(getLane(effectiveQuery), (connection, catalog) => {
+        const selection = catalog.resolveSelection(rowSelection);
+        const reader = new RowReader(connection, selection, catalog.blobDigests, signal);
+        return reader.readRows(effectiveQuery);
+      });
+    } catch (error) {
+      if (isParameterRefused(error)) return [];
+      throw error;
+    }
+  }
+
+  readBlob(rowSelection: RowSelection, key: RowKey, column: string): Promise<Uint8Array | null> {
+    return this.read('read', async (connection, catalog) => {
+      const selection = catalog.resolveSelection(rowSelection);
+      const statement = compileBlobSelect(selection, column);
+      const encodedKey = encodeKey(selection, key);
+      if (!encodedKey) return null;
+      const { rows } = await executeStatement(connection, statement, { key: encodedKey });
+      const content = rows[0]?.[0];
+      return content instanceof Uint8Array ? content : null;
+    });
+  }
+
+  async runTransaction<Result>(
+    work: (transaction: SourceTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    const catalog = this.catalog ?? (await this.loadCatalog());
+    let transaction: SqlTransaction | undefined;
+    try {
+      return await this.pool.withConnection('write', async (connection) => {
+        transaction = new SqlTransaction(this.dialect, catalog, connection);
+        return transaction.run(work);
+      });
+    } catch (error) {
+      throw await this.explainFailure(error, catalog, transaction?.lastStep);
+    }
+  }
+
+  async getTransactionOutcome(transactionId: string): Promise<TransactionOutcome> {
+    const sql = this.dialect.transactionIds?.statusQuery;
+    if (sql === undefined) return 'unknown';
+    try {
+      const { rows } = await this.pool.withConnection('read', (connection) =>
+        enforceTimeout(connection, connection.execute({ sql }, [transactionId])),
+      );
+      return OUTCOME_BY_STATUS[String(rows[0]?.[0])] ?? 'unknown';
+    } catch (error) {
+      // After a restore from a backup, the id may not have been assigned yet.
+      if (error instanceof SourceError && error.code === 'value_invalid') return 'unknown';
+      throw error;
+    }
+  }
+
+  close(): Promise<void> {
+    return this.pool.close();
+  }
+
+  async checkConnection(): Promise<void> {
+    await this.pool.withConnection('read', () => Promise.resolve());
+  }
+
+  private async loadCatalog(): Promise<Catalog> {
+    const tables = await this.pool.withConnection('read', (connection) =>
+      enforceTimeout(connection, this.dialect.readTables(connection), INSPECTION_TIMEOUT_MS),
+    );
+    this.catalog = new Catalog(this.dialect, tables);
+    return this.catalog;
+  }
+
+  /** Runs `work`, and once more on the live schema if the schema has changed. */
+  private async read<Result>(
+    lane: Lane,
+    work: (connection: SqlConnection, catalog: Catalog) => Promise<Result>,
+  ): Promise<Result> {
+    const runWork = (catalog: Catalog) =>
+      this.pool.withConnection(lane, (connection) => work(connection, catalog));
+    try {
+      return await runWork(this.catalog ?? (await this.loadCatalog()));
+    } catch (error) {
+      if (!isSchemaMismatch(error)) throw error;
+      return runWork(await this.loadCatalog());
+    }
+  }
+
+  private async explainFailure(
+    error: unknown,
+    catalog: Catalog,
+    step?: TransactionStep,
+  ): Promise<unknown> {
+    if (!step) return error;
+    if (isSchemaMismatch(error)) {
+      // These throw unknown_field if the step itself names something that no longer exists.
+      const { table } = (await this.loadCatalog()).resolveSelection(step.selection);
+      for (const name of Object.keys(step.values)) findColumn(table, name);
+      return createUnavailableError(`the schema of "${table.name}" changed during the write`);
+    }
+    if (!(error instanceof DriverError)) return error;
+    const { table } = catalog.resolveSelection(step.selection);
+    return explainWriteFailure(this, table, step, error.failure);
+  }
+}
+
+/** Rejects if the database cannot be reached. */
+export async function openSqlSource(dialect: SqlDialect): Promise<Source> {
+  const source = new SqlSource(dialect);
+  try {
+    await source.checkConnection();
+  } catch (error) {
+    await source.close();
+    throw error;
+  }
+  return source;
+}

@@ -1,0 +1,60 @@
+import type { ColumnSchema, ForeignKey } from '../Source';
+import { decodeText } from './codecs';
+import type { SqlConnection, SqlValue } from './SqlConnection';
+import type { ColumnType, SqlColumn } from './SqlDialect';
+
+/** Names the leading result columns, as text. Null is the empty string. */
+export function nameResultColumns<const Name extends string>(
+  rows: SqlValue[][],
+  names: Name[],
+): Record<Name, string>[] {
+  return rows.map((row) => {
+    const entries = names.map((name, index) => [name, decodeText(row[index] ?? '')]);
+    return Object.fromEntries(entries) as Record<Name, string>;
+  });
+}
+
+export async function selectMetadata<const Name extends string>(
+  connection: SqlConnection,
+  names: Name[],
+  sql: string,
+): Promise<Record<Name, string>[]> {
+  return nameResultColumns((await connection.execute({ sql })).rows, names);
+}
+
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupItems<Item>(
+  items: Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item)) ?? [];
+    group.push(item);
+    groups.set(getKey(item), group);
+  }
+  return groups;
+}
+
+export interface ForeignKeyPart {
+  constraint: string;
+  column: string;
+  referencedTable: string;
+  referencedColumn: string;
+}
+
+/** `parts` are those of one table, in the order of each constraint's columns. */
+export function assembleForeignKeys(parts: ForeignKeyPart[] = []): ForeignKey[] {
+  return [...groupItems(parts, (part) => part.constraint).values()].map((group) => ({
+    columns: group.map((part) => part.column),
+    referencedTable: group[0]?.referencedTable ?? '',
+    referencedColumns: group.map((part) => part.referencedColumn),
+  }));
+}
+
+export function createColumn(
+  attributes: Pick<ColumnSchema, 'name' | 'isNullable' | 'hasDefault' | 'isGenerated'>,
+  { codec, typeFamily, ...type }: ColumnType,
+): SqlColumn {
+  return { schema: { ...attributes, ...type }, codec, typeFamily };
+}

@@ -1,0 +1,142 @@
+import type { FieldValue, FieldValues } from '@rowpad/protocol/record';
+import { sql } from 'kysely';
+
+import type { RowKey, SourceRow } from '../Source';
+import type { ResolvedSelection } from './Catalog';
+import { decodeText } from './codecs';
+import { computeDigest } from './computeDigest';
+import {
+  referenceColumn,
+  referenceLookupColumn,
+  selectColumn,
+  selectFromLookup,
+} from './fragments';
+import type { SqlValue } from './SqlConnection';
+import type { Sql, SqlColumn } from './SqlDialect';
+
+/** `length` reads no blob content; its rows are decoded only after digests replace the lengths. */
+export type BlobMode = 'digest' | 'length';
+
+/**
+ * The result columns of a row, in order: scalar columns (the key first), blob columns, the texts
+ * of each lookup, the hash of the scalar columns if the engine computes it, and the row identity.
+ */
+export interface RowLayout {
+  scalarColumns: SqlColumn[];
+  blobColumns: SqlColumn[];
+  /** The selected columns, each with its index in the result. */
+  valueEntries: { column: SqlColumn; index: number }[];
+  hashIndex: number;
+  identityIndex: number;
+}
+
+const layouts = new WeakMap<ResolvedSelection, RowLayout>();
+
+const isBlob = (column: SqlColumn) => column.schema.dataType === 'blob';
+const isScalar = (column: SqlColumn) => !isBlob(column);
+
+function createRowLayout(selection: ResolvedSelection): RowLayout {
+  const { dialect, table, keyColumns, columns, lookups } = selection;
+  const fetchedColumns = (dialect.hashColumns ? columns : table.columns).filter(isScalar);
+  const scalarColumns = [...new Set([...keyColumns, ...fetchedColumns])];
+  const blobColumns = table.columns.filter(isBlob);
+  const resultColumns = [...scalarColumns, ...blobColumns];
+  const hashIndex = resultColumns.length + lookups.flatMap((lookup) => lookup.textColumns).length;
+  return {
+    scalarColumns,
+    blobColumns,
+    valueEntries: columns.map((column) => ({ column, index: resultColumns.indexOf(column) })),
+    hashIndex,
+    identityIndex: hashIndex + (dialect.hashColumns ? 1 : 0),
+  };
+}
+
+export function getRowLayout(selection: ResolvedSelection): RowLayout {
+  const layout = layouts.get(selection) ?? createRowLayout(selection);
+  layouts.set(selection, layout);
+  return layout;
+}
+
+export function buildRowResults(
+  selection: ResolvedSelection,
+  blobMode: BlobMode,
+): { results: Sql[]; digestIndexes: number[] } {
+  const { dialect, table, lookups } = selection;
+  const { scalarColumns, blobColumns } = getRowLayout(selection);
+  const results = [
+    ...scalarColumns.map((column) => selectColumn(referenceColumn(table, column), column)),
+    ...blobColumns.map((column) => {
+      const reference = referenceColumn(table, column);
+      if (blobMode === 'length') return sql`length(${reference})`;
+      return dialect.digestBlob?.(reference) ?? reference;
+    }),
+    ...lookups.flatMap((lookup) =>
+      lookup.textColumns.map((column) =>
+        selectFromLookup(selection, lookup, selectColumn(referenceLookupColumn(column), column)),
+      ),
+    ),
+  ];
+  if (dialect.hashColumns) results.push(dialect.hashColumns(table, table.columns.filter(isScalar)));
+  if (table.rowIdentity && blobColumns.length > 0) results.push(table.rowIdentity);
+  const isHashedByWorker = blobMode === 'digest' && !dialect.digestBlob;
+  const blobIndexes = blobColumns.map((_, index) => scalarColumns.length + index);
+  return { results, digestIndexes: isHashedByWorker ? blobIndexes : [] };
+}
+
+function decodeValue(column: SqlColumn, storedValue: SqlValue = null): FieldValue {
+  if (storedValue === null) return null;
+  return isBlob(column) ? decodeText(storedValue) : column.codec.decode(storedValue);
+}
+
+/** Decodes the leading result columns. */
+export function decodeKey({ keyColumns }: ResolvedSelection, resultRow: SqlValue[]): RowKey {
+  return keyColumns.map(({ codec }, index) => {
+    const storedValue = resultRow[index] ?? '';
+    return codec.decodeKey?.(storedValue) ?? String(codec.decode(storedValue));
+  });
+}
+
+/** Nulls are omitted, so that adding or dropping an empty column changes no rowVersion. */
+function serializeColumns(
+  columns: SqlColumn[],
+  resultRow: SqlValue[],
+  firstIndex: number,
+): string[] {
+  return columns.flatMap((column, index) => {
+    const storedValue = resultRow[firstIndex + index] ?? null;
+    if (storedValue === null) return [];
+    const text = decodeText(storedValue);
+    return [`${column.schema.name}\0${typeof storedValue}\0${text.length}\0${text}`];
+  });
+}
+
+function computeRowVersion(
+  selection: ResolvedSelection,
+  layout: RowLayout,
+  row: SqlValue[],
+): string {
+  const scalarParts = selection.dialect.hashColumns
+    ? [String(row[layout.hashIndex])]
+    : serializeColumns(layout.scalarColumns, row, 0);
+  const blobParts = serializeColumns(layout.blobColumns, row, layout.scalarColumns.length);
+  if (selection.dialect.hashColumns && blobParts.length === 0) return scalarParts.join();
+  return computeDigest([...scalarParts, ...blobParts].sort().join('\0'));
+}
+
+export function decodeRow(selection: ResolvedSelection, resultRow: SqlValue[]): SourceRow {
+  const layout = getRowLayout(selection);
+  const values: FieldValues = {};
+  for (const { column, index } of layout.valueEntries) {
+    values[column.schema.name] = decodeValue(column, resultRow[index]);
+  }
+  const lookupTexts: Record<string, string> = {};
+  let textIndex = layout.scalarColumns.length + layout.blobColumns.length;
+  for (const { column, textColumns } of selection.lookups) {
+    const texts = textColumns
+      .map((textColumn) => decodeValue(textColumn, resultRow[textIndex++]))
+      .filter((text) => text !== null && text !== '');
+    if (texts.length > 0) lookupTexts[column.schema.name] = texts.join(' ');
+  }
+  const rowVersion = computeRowVersion(selection, layout, resultRow);
+  return { key: decodeKey(selection, resultRow), values, lookupTexts, rowVersion };
+}

@@ -1,0 +1,32 @@
+import { resolve } from 'node:path';
+
+import { sql, SqliteQueryCompiler } from 'kysely';
+
+import type { Source } from '../Source';
+import type { Sql, SqlColumn } from '../sql/SqlDialect';
+import { openSqlSource } from '../sql/SqlSource';
+import { WorkerConnection } from '../workers/WorkerConnection';
+import { readSqliteTables } from './readSqliteTables';
+
+function convertToText(reference: Sql, { schema }: SqlColumn): Sql {
+  if (!schema.scale) return reference;
+  const paddedNumber = sql`printf('%.*f', ${sql.lit(schema.scale)}, ${reference})`;
+  return sql`iif(typeof(${reference}) in ('integer', 'real'), ${paddedNumber}, ${reference})`;
+}
+
+export function openSqliteSource(path: string): Promise<Source> {
+  const workerUrl = new URL('./sqlite.worker.ts', import.meta.url);
+  const absolutePath = resolve(path);
+  return openSqlSource({
+    compiler: new SqliteQueryCompiler(),
+    connectionLimits: { read: 2, filter: 1, search: 2, write: 1 },
+    openConnection: () => WorkerConnection.open(workerUrl, absolutePath),
+    readTables: readSqliteTables,
+    limitSyntax: 'limit',
+    lockSyntax: 'transaction',
+    hasRowComparison: true,
+    hasExactRowCount: true,
+    defaultValuesClause: sql`default values`,
+    convertToText,
+  });
+}
