@@ -1,0 +1,86 @@
+import type { ColumnSchema, SourceOptions, TableSchema } from '../../Source';
+import type { ColumnFormat } from './ColumnFormat';
+import type { Grid, GridRow } from './Grid';
+import type { GridColumn } from './GridTable';
+import { type GridDataType, inferDataType } from './inferDataType';
+import { type ColumnProfile, profileColumn } from './profileColumn';
+import { resolveDateSpelling, resolveNumberSpelling } from './resolveSpelling';
+
+export interface NamedPosition {
+  name: string;
+  position: number;
+}
+
+export interface InferenceContext {
+  grid: Grid;
+  options: SourceOptions;
+  previousSchema: TableSchema | undefined;
+}
+
+interface TypedColumn extends NamedPosition {
+  profile: ColumnProfile;
+  dataType: GridDataType;
+}
+
+function createFormat(context: InferenceContext, column: TypedColumn, columns: TypedColumn[]) {
+  const { name, position, profile, dataType } = column;
+  const { number, date, bool } = profile.counts;
+  const isNative =
+    context.grid.hasNativeTypes && (profile.nativeCount > 0 || number + date + bool === 0);
+  const tableProfiles = columns.flatMap((other) =>
+    other.dataType === 'string' ? [] : other.profile,
+  );
+  const spellingContext = { ...context, position, profile, tableProfiles };
+  const common = { name, isNative };
+  let format: ColumnFormat;
+  if (dataType === 'string') {
+    format = { ...common, dataType };
+  } else if (dataType === 'bool') {
+    format = { ...common, dataType, example: profile.booleanExample ?? 'TRUE' };
+  } else if (dataType === 'int' || dataType === 'decimal') {
+    format = { ...common, dataType, ...resolveNumberSpelling(spellingContext) };
+  } else {
+    format = { ...common, dataType, ...resolveDateSpelling(spellingContext) };
+  }
+  return format;
+}
+
+function createSchema({ name, dataType, profile }: TypedColumn, rowCount: number): ColumnSchema {
+  return {
+    name,
+    dataType,
+    isNullable: true,
+    hasDefault: false,
+    isGenerated: profile.formulaCount * 2 > rowCount,
+    ...(dataType === 'datetime' && { hasOffset: profile.hasOffset }),
+  };
+}
+
+/** Infers the type and spelling of each column from all of `rows`. */
+export async function inferColumns(
+  context: InferenceContext,
+  namedPositions: NamedPosition[],
+  rows: GridRow[],
+  firstDataRowNumber: number,
+): Promise<{ columns: GridColumn[]; schemas: ColumnSchema[] }> {
+  const { grid, previousSchema } = context;
+  const typedColumns: TypedColumn[] = [];
+  for (const { name, position } of namedPositions) {
+    const profile = await profileColumn(rows, position);
+    const dataType = inferDataType({
+      name,
+      profile,
+      hasNativeTypes: grid.hasNativeTypes,
+      previousType: previousSchema?.columns.find((column) => column.name === name)?.dataType,
+      formattedType: grid.getFormattedType?.(firstDataRowNumber, position),
+    });
+    typedColumns.push({ name, position, profile, dataType });
+  }
+  return {
+    columns: typedColumns.map((column) => ({
+      position: column.position,
+      format: createFormat(context, column, typedColumns),
+    })),
+    schemas: typedColumns.map((column) => createSchema(column, rows.length)),
+  };
+}

@@ -1,0 +1,169 @@
+import { SourceError } from '../SourceError';
+import type { FileDraft, FileRow, FileTable, ValuesByIndex } from '../files/FileDocument';
+import type { Cell } from '../files/grid/Grid';
+import { decodeRow, encodeValues } from '../files/grid/GridTable';
+import { type CellAddress, containsCell } from './cellRange';
+import { formatCellContent } from './cellValue';
+import { applyStyle, replaceContent } from './cellXml';
+import { findFreeRow } from './findFreeRow';
+import { createColumnFormula, findColumnStyleIndex } from './newRowTemplate';
+import { isDateStyle } from './numberFormats';
+import { parseSheet, type SheetRow } from './parseSheet';
+import { describeCell, type SheetTable } from './readSheetTables';
+import type { Workbook } from './readWorkbook';
+import { extendReferences } from './SheetXml';
+import type { WorkbookEditor } from './WorkbookEditor';
+
+const MAX_CELL_TEXT_LENGTH = 32_767;
+
+function assertCellIsWritable(
+  { sheet, columns }: SheetTable,
+  row: SheetRow,
+  position: number,
+  cell: Cell,
+) {
+  const address = { rowNumber: row.rowNumber, position };
+  const options = { column: columns.find((column) => column.position === position)?.format.name };
+  const cellName = describeCell(sheet, address);
+  const isInArray = sheet.arrayRanges.some((range) => containsCell(range, address));
+  if (isInArray || row.formulaPositions?.includes(position)) {
+    throw new SourceError('read_only', `The value in ${cellName} comes from a formula`, options);
+  }
+  const mergedRange = sheet.mergedRanges.find((range) => containsCell(range, address));
+  if (mergedRange && (mergedRange.top !== row.rowNumber || mergedRange.left !== position)) {
+    throw new SourceError('read_only', `Another cell is merged over ${cellName}`, options);
+  }
+  if (typeof cell === 'string' && cell.length > MAX_CELL_TEXT_LENGTH) {
+    const message = `A cell holds ${MAX_CELL_TEXT_LENGTH} characters, received ${cell.length}`;
+    throw new SourceError('value_too_long', message, options);
+  }
+}
+
+function listCells({ columns }: SheetTable, rowNumber: number): CellAddress[] {
+  return columns.map(({ position }) => ({ rowNumber, position }));
+}
+
+/** Turns writes of records into edits of cells. */
+export class XlsxDraft implements FileDraft {
+  readonly #workbook: Workbook;
+  readonly #sheetTables: SheetTable[];
+  readonly #editor: WorkbookEditor;
+
+  constructor(workbook: Workbook, sheetTables: SheetTable[], editor: WorkbookEditor) {
+    this.#workbook = workbook;
+    this.#sheetTables = sheetTables;
+    this.#editor = editor;
+  }
+
+  async insertRow(table: FileTable, values: ValuesByIndex): Promise<FileRow> {
+    const sheetTable = this.#getSheetTable(table);
+    const readRow = (rowNumber: number) => this.#readRow(sheetTable, rowNumber);
+    const rowNumber = await findFreeRow(sheetTable, table.rows, readRow);
+    const filledValues = new Map([...values].filter(([, value]) => value !== null));
+    await this.#writeValues(sheetTable, rowNumber, filledValues);
+    await this.#completeNewRow(sheetTable, await readRow(rowNumber));
+    await this.#editor.invalidateDependents(sheetTable.sheet, listCells(sheetTable, rowNumber));
+    return decodeRow(await readRow(rowNumber), sheetTable.columns);
+  }
+
+  async updateRow(table: FileTable, { rowNumber }: FileRow, values: ValuesByIndex) {
+    const sheetTable = this.#getSheetTable(table);
+    await this.#writeValues(sheetTable, rowNumber, values);
+    const cells = listCells(sheetTable, rowNumber).filter((_, index) => values.has(index));
+    await this.#editor.invalidateDependents(sheetTable.sheet, cells);
+    return decodeRow(await this.#readRow(sheetTable, rowNumber), sheetTable.columns);
+  }
+
+  async deleteRow(table: FileTable, { rowNumber }: FileRow): Promise<void> {
+    const sheetTable = this.#getSheetTable(table);
+    const { sheet } = sheetTable;
+    const cells = listCells(sheetTable, rowNumber);
+    const spanningRanges = [
+      ...sheet.mergedRanges.filter(({ top, bottom }) => top === rowNumber && bottom > top),
+      ...sheet.arrayRanges,
+    ];
+    const sharedCell = cells.find((cell) =>
+      spanningRanges.some((range) => containsCell(range, cell)),
+    );
+    if (sharedCell) {
+      const cellName = describeCell(sheet, sharedCell);
+      throw new SourceError(
+        'source_refused',
+        `The row shares ${cellName} with other rows, through a merge or an array formula`,
+      );
+    }
+    const [left, right] = [cells[0]?.position ?? 0, cells.at(-1)?.position ?? 0];
+    const range = { sheet, top: rowNumber, bottom: rowNumber, left, right };
+    const reader = this.#editor.dependencies.findDirectReader(range);
+    if (reader) {
+      const cellName = describeCell(reader.sheet, reader.formula);
+      throw new SourceError('still_referenced', `The formula in ${cellName} refers to this row`);
+    }
+    await this.#editor.clearCells(range, cells);
+  }
+
+  serialize(): Promise<Uint8Array> {
+    return this.#editor.serialize();
+  }
+
+  #getSheetTable({ schema }: FileTable): SheetTable {
+    const sheetTable = this.#sheetTables.find(({ table }) => table.schema === schema);
+    if (!sheetTable) throw new Error(`Table "${schema.name}" is not part of this draft`);
+    return sheetTable;
+  }
+
+  async #readRow({ sheet }: SheetTable, rowNumber: number): Promise<SheetRow> {
+    const rowXml = (await this.#editor.getSheetXml(sheet)).getRow(rowNumber);
+    const { rows } = await parseSheet(Buffer.from(rowXml), this.#workbook);
+    return rows[0] ?? { rowNumber, cells: [], styleIndexes: [] };
+  }
+
+  async #writeValues(sheetTable: SheetTable, rowNumber: number, values: ValuesByIndex) {
+    const row = await this.#readRow(sheetTable, rowNumber);
+    const cells = encodeValues(values, sheetTable.columns);
+    for (const [position, cell] of cells) assertCellIsWritable(sheetTable, row, position, cell);
+    const sheetXml = await this.#editor.getSheetXml(sheetTable.sheet);
+    const { numberStyles, isDate1904 } = this.#workbook;
+    for (const [position, cell] of cells) {
+      sheetXml.editCell({ rowNumber, position }, (cellXml) => {
+        if (cell === null) return replaceContent(cellXml);
+        const ownStyleIndex = row.styleIndexes[position] ?? 0;
+        // A date is a number that only its style marks as a date.
+        const keepsStyle =
+          isDateStyle(numberStyles[ownStyleIndex]) === (typeof cell === 'object') &&
+          (ownStyleIndex !== 0 || row.cells[position] !== undefined);
+        const styleIndex = keepsStyle ? ownStyleIndex : findColumnStyleIndex(sheetTable, position);
+        const content = formatCellContent(
+          cell,
+          numberStyles[styleIndex],
+          isDate1904,
+          sheetXml.prefix,
+        );
+        return replaceContent(applyStyle(cellXml, styleIndex), content);
+      });
+    }
+  }
+
+  /** Gives the empty cells of a new row their column's style and formula, and extends the table. */
+  async #completeNewRow(sheetTable: SheetTable, row: SheetRow): Promise<void> {
+    const { sheet, tableObject, firstDataRowNumber } = sheetTable;
+    const sheetXml = await this.#editor.getSheetXml(sheet);
+    const cells = listCells(sheetTable, row.rowNumber);
+    for (const [index, address] of cells.entries()) {
+      const { position } = address;
+      if (row.cells[position] !== undefined || row.formulaPositions?.includes(position)) continue;
+      const styleIndex = row.styleIndexes[position] ?? findColumnStyleIndex(sheetTable, position);
+      const xml = createColumnFormula(sheetTable, index, address, sheetXml.prefix);
+      sheetXml.editCell(address, (cellXml) =>
+        replaceContent(applyStyle(cellXml, styleIndex), xml ? { xml } : undefined),
+      );
+    }
+    const lastCell = cells.at(-1);
+    if (!lastCell) return;
+    sheetXml.extendRanges(lastCell, firstDataRowNumber - 1);
+    if (!tableObject || row.rowNumber <= tableObject.range.bottom) return;
+    this.#editor.editPart(tableObject.path, (xml) =>
+      extendReferences(xml, '(?:table|autoFilter)', lastCell),
+    );
+  }
+}
