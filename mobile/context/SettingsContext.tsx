@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { loadSettingsStore } from '@/store/loadSettingsStore';
@@ -6,6 +6,7 @@ import { createLockStore, type LockState, type LockStore } from '@/store/lockSto
 import type { SettingsState, SettingsStore } from '@/store/settingsStore';
 
 import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
 
 interface Stores {
   settings: SettingsStore;
@@ -31,9 +32,7 @@ export function SettingsProvider({ children }: { children: ReactNode }) {
 }
 
 function useStores(): Stores {
-  const stores = use(SettingsContext);
-  if (!stores) throw new Error('useSettings and useLock require a SettingsProvider');
-  return stores;
+  return useRequiredContext(SettingsContext, 'SettingsContext');
 }
 
 export function useSettings<Value>(selector: (state: SettingsState) => Value): Value {

@@ -148,6 +148,8 @@ export interface DocumentSharer {
     fileName: string;
     pageWidth: number;
     pageHeight: number;
+    /** For iOS, which ignores the CSS page margin that Android follows. */
+    margin: number;
   }): Promise<void>;
 }
 

@@ -6,6 +6,8 @@ import { z } from 'zod';
 import type { DeviceSystem } from '@/device/types';
 
 export const PASSWORD_HASH_KEY = 'passwordHash';
+export const MIN_PASSWORD_LENGTH = 4;
+export const MAX_PASSWORD_LENGTH = 32;
 
 const HASH_VERSION = 1;
 const SALT_BYTES = 16;
@@ -19,6 +21,12 @@ const passwordHashSchema = z.object({
   salt: z.string(),
   digest: z.string(),
 });
+
+/** Counts code points, so an emoji or a rare CJK character is one character. */
+export function hasValidLength(password: string): boolean {
+  const { length } = [...password.normalize('NFC')];
+  return length >= MIN_PASSWORD_LENGTH && length <= MAX_PASSWORD_LENGTH;
+}
 
 async function computeDigest(password: string, salt: string, iterationCount: number) {
   // Keyboards differ in whether they send an accented letter as one code point or two.

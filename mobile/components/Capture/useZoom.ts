@@ -1,0 +1,44 @@
+import { useWindowDimensions } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const MAX_SCALE = 5;
+const DOUBLE_TAP_SCALE = 2.5;
+
+/** Keeps the edges of a view of `length`, enlarged by `scale`, outside the window. */
+function clampOffset(offset: number, length: number, scale: number): number {
+  'worklet';
+  const maxOffset = (length * (scale - 1)) / 2;
+  return clamp(offset, -maxOffset, maxOffset);
+}
+
+/** Pinch, drag and double tap for a view that fills the window. */
+export function useZoom() {
+  const { width, height } = useWindowDimensions();
+  const scale = useSharedValue(1);
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+    scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+  });
+  const drag = Gesture.Pan().onChange(({ changeX, changeY }) => {
+    offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
+    offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
+  });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(() => {
+      scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    });
+
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
+      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return { gesture: Gesture.Simultaneous(pinch, drag, doubleTap), zoomStyle };
+}
