@@ -2,7 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 /** Forbids production files under `directory` from importing the named workspaces. */
 function restrictImports(directory, workspaces, extraPatterns = []) {

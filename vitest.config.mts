@@ -2,10 +2,13 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
+import { SkippedSuiteReporter } from './dev/testing/SkippedSuiteReporter';
+
 // `*.test.ts` runs here, on Node. `*.test.tsx` renders React Native and runs under jest-expo.
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
   test: {
+    reporters: ['default', new SkippedSuiteReporter()],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
@@ -17,7 +20,17 @@ export default defineConfig({
           setupFiles: ['dev/testing/seedProperties.ts'],
         },
       },
-      { extends: true, test: { name: 'e2e', include: ['e2e/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'e2e',
+          include: ['e2e/**/*.test.ts'],
+          globalSetup: ['e2e/support/serveApp.ts'],
+          testTimeout: 180_000,
+          maxWorkers: 2,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
     ],
   },
 });
