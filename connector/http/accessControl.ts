@@ -2,7 +2,6 @@ import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError } from './ApiError';
-import { ROUTES } from './routeDefinitions';
 import type { Device, DeviceRegistry } from './ServerDependencies';
 
 const BEARER_TOKEN_PATTERN = /^Bearer +(\S+)$/i;
@@ -31,8 +30,11 @@ export function requireDevice({ device }: FastifyRequest): Device {
   throw new ApiError('unauthorized', 'the bearer token is missing, unknown or revoked');
 }
 
-/** Authenticates and rate-limits each request before its body is read. Only /pair is public. */
-export async function registerAccessControl(
+/**
+ * Identifies the device of each request and counts the request against its rate limit. Access is
+ * checked in `preParsing`: before the body is read, and after the caller's `onRequest` hooks.
+ */
+export async function registerRateLimit(
   server: FastifyInstance,
   devices: DeviceRegistry,
   requestsPerMinute: number,
@@ -42,11 +44,15 @@ export async function registerAccessControl(
     max: requestsPerMinute,
     keyGenerator: (request) => request.device?.id ?? request.ip,
   });
-  server.addHook('onRequest', async (request, reply) => {
+  server.addHook('preParsing', async (request, reply) => {
     authenticateRequest(request, devices);
     assertWithinRateLimit(await countRequest(request), reply, 'requests');
-    if (!request.is404 && request.routeOptions.url !== ROUTES.pairDevice.url) {
-      requireDevice(request);
-    }
+  });
+}
+
+/** Refuses every request to a route of `scope` that has no valid token. */
+export function requireDeviceInScope(scope: FastifyInstance): void {
+  scope.addHook('preParsing', async (request) => {
+    requireDevice(request);
   });
 }

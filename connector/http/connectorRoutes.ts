@@ -13,16 +13,14 @@ function getConnectorInfo(dependencies: ServerDependencies, { user }: Device) {
   return { connectorId, name, user, licenceState, trialEndsAt };
 }
 
-/** Registers the routes that do not touch the source: /pair, /status and /forms. */
-export function registerConnectorRoutes(
+export function registerPairRoute(
   server: FastifyInstance,
   dependencies: ServerDependencies,
   wrongPairingCodesPerMinute: number,
 ): void {
-  const typedServer = server.withTypeProvider<ZodTypeProvider>();
   const countWrongCode = server.createRateLimit({ max: wrongPairingCodesPerMinute });
 
-  typedServer.route({
+  server.withTypeProvider<ZodTypeProvider>().route({
     ...ROUTES.pairDevice,
     handler: async (request, reply) => {
       const wrongCodeCount = await countWrongCode(request, { increment: false });
@@ -45,6 +43,13 @@ export function registerConnectorRoutes(
       throw new ApiError('pairing_code_incorrect', 'Pairing code incorrect');
     },
   });
+}
+
+export function registerStatusRoutes(
+  server: FastifyInstance,
+  dependencies: ServerDependencies,
+): void {
+  const typedServer = server.withTypeProvider<ZodTypeProvider>();
 
   typedServer.route({
     ...ROUTES.getStatus,

@@ -9,8 +9,8 @@ import { FormCatalog } from '../records/FormCatalog';
 import { PageWatcher } from '../records/PageWatcher';
 import { RecordReader } from '../records/RecordReader';
 import { registerRecordRoutes } from '../records/recordRoutes';
-import { registerAccessControl } from './accessControl';
-import { registerConnectorRoutes } from './connectorRoutes';
+import { registerRateLimit, requireDeviceInScope } from './accessControl';
+import { registerPairRoute, registerStatusRoutes } from './connectorRoutes';
 import { createFastifyInstance, type TransportOptions } from './createFastifyInstance';
 import type { ServerDependencies } from './ServerDependencies';
 import { DEFAULT_SERVER_LIMITS, type ServerLimits } from './serverLimits';
@@ -20,7 +20,7 @@ export interface ServerOptions extends TransportOptions {
 }
 
 /**
- * Creates the HTTP API, not yet listening, so the caller can still add plugins. Closing it answers
+ * Creates the HTTP API, not yet listening, so the caller can add plugins and public routes. Closing it answers
  * held requests, finishes running writes and closes the journal. The caller closes the source.
  */
 export async function createServer(
@@ -30,7 +30,7 @@ export async function createServer(
   const { source, devices } = dependencies;
   const limits = { ...DEFAULT_SERVER_LIMITS, ...options.limits };
   const server = createFastifyInstance(options);
-  await registerAccessControl(server, devices, limits.requestsPerMinute);
+  await registerRateLimit(server, devices, limits.requestsPerMinute);
 
   const uploads = new UploadStore(dependencies, limits);
   const journal = new Journal(dependencies.dataDirectory);
@@ -40,10 +40,14 @@ export async function createServer(
   const services = { dependencies, catalog, reader, watcher, uploads, journal };
   const processor = new ChangeProcessor(services);
 
-  registerConnectorRoutes(server, dependencies, limits.wrongPairingCodesPerMinute);
-  registerRecordRoutes(server, services);
-  registerChangeRoutes(server, processor);
-  registerAttachmentRoutes(server, services);
+  registerPairRoute(server, dependencies, limits.wrongPairingCodesPerMinute);
+  await server.register(async (scope) => {
+    requireDeviceInScope(scope);
+    registerStatusRoutes(scope, dependencies);
+    registerRecordRoutes(scope, services);
+    registerChangeRoutes(scope, processor);
+    registerAttachmentRoutes(scope, services);
+  });
 
   server.addHook('onError', async (_request, _reply, error) => catalog.handleError(error));
   server.addHook('onReady', async () => processor.startRecovery());

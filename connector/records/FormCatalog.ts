@@ -7,7 +7,9 @@ import { SourceError } from '../sources/SourceError';
 import { coalesceCalls } from './coalesceCalls';
 import { FormBinding } from './FormBinding';
 
-const SCHEMA_MAX_AGE_MS = 60_000;
+const MIN_REFRESH_INTERVAL_MS = 60_000;
+/** A refresh waits this many times as long as reading the schema took. */
+const REFRESH_INTERVAL_FACTOR = 100;
 
 /** One set of forms against one reading of the schema. A form is bound on first use. */
 export class CatalogSnapshot {
@@ -45,7 +47,7 @@ export class FormCatalog {
   async getSnapshot(): Promise<CatalogSnapshot> {
     if (this.snapshot?.forms !== this.dependencies.getForms()) return this.reload();
     if (performance.now() >= this.refreshTime) {
-      this.refreshTime = performance.now() + SCHEMA_MAX_AGE_MS;
+      this.refreshTime = performance.now() + MIN_REFRESH_INTERVAL_MS;
       // No request waits for this refresh; if it fails, the present snapshot stays in use.
       this.reload().catch(() => undefined);
     }
@@ -63,8 +65,10 @@ export class FormCatalog {
 
   private async loadSnapshot(): Promise<CatalogSnapshot> {
     const forms = this.dependencies.getForms();
+    const startTime = performance.now();
     this.snapshot = new CatalogSnapshot(forms, await this.dependencies.source.listTables());
-    this.refreshTime = performance.now() + SCHEMA_MAX_AGE_MS;
+    const intervalMs = (performance.now() - startTime) * REFRESH_INTERVAL_FACTOR;
+    this.refreshTime = startTime + Math.max(MIN_REFRESH_INTERVAL_MS, intervalMs);
     return this.snapshot;
   }
 }
