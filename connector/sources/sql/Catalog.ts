@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { LRUCache } from 'lru-cache';
 
 import type { RowSelection, TableSchema } from '../Source';
@@ -19,6 +21,7 @@ export interface ResolvedLookup {
 /** A RowSelection whose names exist in the schema. */
 export interface ResolvedSelection {
   dialect: SqlDialect;
+  catalogId: string;
   table: SqlTable;
   keyColumns: SqlColumn[];
   /** `keyColumns` include the primary key. */
@@ -40,6 +43,7 @@ export function findColumn(table: SqlTable, name: string): SqlColumn {
 export class Catalog {
   /** A row's blob digests, by its table, key and `rowIdentity`. */
   readonly blobDigests = new LRUCache<string, SqlValue[]>({ max: MAX_CACHED_DIGEST_ROWS });
+  private readonly id = randomUUID();
   private readonly tableByName: Map<string, SqlTable>;
   private readonly resolvedSelections = new WeakMap<RowSelection, ResolvedSelection>();
 
@@ -66,6 +70,7 @@ export class Catalog {
     const table = this.findTable(selection.table);
     const resolvedSelection: ResolvedSelection = {
       dialect: this.dialect,
+      catalogId: this.id,
       table,
       keyColumns: selection.keyColumns.map((name) => findColumn(table, name)),
       isKeyEnforced:

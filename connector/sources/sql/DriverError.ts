@@ -7,6 +7,8 @@ export interface DriverFailure {
   detail: string;
   column?: string;
   constraint?: string;
+  /** The engine could not convert a parameter, such as a malformed key, to its column's type. */
+  isParameterRefused?: boolean;
   parameterIndex?: number;
 }
 

@@ -11,6 +11,8 @@ export interface SqlStatement {
   sql: string;
   /** Identifies `sql` for drivers that prepare by name. Absent for a statement that runs once. */
   name?: string;
+  /** `sql` names an ODBC catalog function, and the parameters are its schema and table. */
+  isCatalogCall?: boolean;
   parameterTypes?: (ParameterType | undefined)[];
   /** Result columns that a worker replaces with the digest of their bytes. */
   digestIndexes?: number[];

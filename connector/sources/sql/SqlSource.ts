@@ -10,10 +10,11 @@ import type {
 } from '../Source';
 import { SourceError } from '../SourceError';
 import { Catalog, findColumn } from './Catalog';
-import { enforceTimeout, executeStatement } from './compileStatement';
+import { executeStatement } from './compileStatement';
 import { ConnectionPool } from './ConnectionPool';
 import { createUnavailableError, DriverError } from './DriverError';
 import { encodeKey } from './encodeValues';
+import { enforceTimeout } from './enforceTimeout';
 import { explainWriteFailure } from './explainWriteFailure';
 import { compileBlobSelect, compileKeyViolationSelect } from './readStatements';
 import { RowReader } from './RowReader';
@@ -32,11 +33,6 @@ const OUTCOME_BY_STATUS: Record<string, TransactionOutcome> = {
 
 function isSchemaMismatch(error: unknown): boolean {
   return error instanceof SourceError && error.code === 'unknown_field';
-}
-
-/** The engine could not convert a parameter, such as a malformed key, to its column's type. */
-function isParameterRefused(error: unknown): boolean {
-  return error instanceof DriverError && error.failure.parameterIndex !== undefined;
 }
 
 function getLane({ search, filter }: RowQuery): Lane {
@@ -82,7 +78,7 @@ class SqlSource implements Source {
         return reader.readRows(effectiveQuery);
       });
     } catch (error) {
-      if (isParameterRefused(error)) return [];
+      if (error instanceof DriverError && error.failure.isParameterRefused) return [];
       throw error;
     }
   }

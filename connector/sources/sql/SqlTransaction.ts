@@ -9,14 +9,10 @@ import type {
 import { SourceError } from '../SourceError';
 import { type Catalog, findColumn, type ResolvedSelection } from './Catalog';
 import { decodeText } from './codecs';
-import {
-  type Bindings,
-  type CompiledStatement,
-  enforceTimeout,
-  executeStatement,
-} from './compileStatement';
+import { type Bindings, type CompiledStatement, executeStatement } from './compileStatement';
 import { createSourceError } from './DriverError';
 import { encodeKey, encodeQuery, encodeValue } from './encodeValues';
+import { enforceTimeout } from './enforceTimeout';
 import { compileRowSelect } from './readStatements';
 import { decodeKey, decodeRow } from './rowLayout';
 import type { SqlConnection, SqlResult, SqlValue } from './SqlConnection';

@@ -3,6 +3,7 @@ import { createQueryId, sql } from 'kysely';
 import type { ResolvedSelection } from './Catalog';
 import { computeDigest } from './computeDigest';
 import { createUnavailableError, DriverError } from './DriverError';
+import { enforceTimeout } from './enforceTimeout';
 import type {
   ExecuteOptions,
   SqlConnection,
@@ -11,7 +12,6 @@ import type {
   SqlValue,
 } from './SqlConnection';
 import type { Sql, SqlColumn } from './SqlDialect';
-import { STATEMENT_TIMEOUT_MS } from './timeouts';
 
 /** The values of a statement's parameters, by role and then by index. */
 export type Bindings = Partial<
@@ -55,27 +55,13 @@ export function compileStatement(
   const placeholders = compiledQuery.parameters as readonly Placeholder[];
   const statement = {
     sql: compiledQuery.sql,
-    name: computeDigest(compiledQuery.sql),
+    // A statement prepared under an earlier schema keeps that schema's parameter types.
+    name: computeDigest(selection.catalogId + compiledQuery.sql),
     parameterTypes: placeholders.map((placeholder) => placeholder.column?.parameterType),
     digestIndexes,
   };
   selection.statements.set(cacheKey, { statement, placeholders });
   return { statement, placeholders };
-}
-
-/** Closes `connection` if `operation` does not settle in time, as after a silent network failure. */
-export function enforceTimeout<Result>(
-  connection: SqlConnection,
-  operation: Promise<Result>,
-  timeoutMs = STATEMENT_TIMEOUT_MS,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      void connection.close();
-      reject(createUnavailableError(`no response within ${timeoutMs} ms`));
-    }, timeoutMs);
-    void operation.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 export async function executeStatement(
@@ -92,6 +78,6 @@ export async function executeStatement(
   } catch (error) {
     if (!(error instanceof DriverError) || error.failure.parameterIndex === undefined) throw error;
     const column = placeholders[error.failure.parameterIndex]?.column?.schema.name;
-    throw new DriverError({ column, ...error.failure });
+    throw new DriverError({ ...error.failure, column });
   }
 }

@@ -16,8 +16,8 @@ export function nameResultColumns<const Name extends string>(
 
 export async function selectMetadata<const Name extends string>(
   connection: SqlConnection,
-  names: Name[],
   sql: string,
+  names: Name[],
 ): Promise<Record<Name, string>[]> {
   return nameResultColumns((await connection.execute({ sql })).rows, names);
 }

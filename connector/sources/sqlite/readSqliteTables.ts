@@ -105,7 +105,7 @@ async function readTable(
 
 /** Omits a view of a dropped table, and a virtual table whose extension is not loaded. */
 export async function readSqliteTables(connection: SqlConnection): Promise<SqlTable[]> {
-  const tableRows = await selectMetadata(connection, ['name', 'type', 'definition'], TABLES_QUERY);
+  const tableRows = await selectMetadata(connection, TABLES_QUERY, ['name', 'type', 'definition']);
   const tables = tableRows.map((row) =>
     readTable(connection, row).catch((error: unknown) => {
       const isUnreadable = error instanceof DriverError && error.code !== 'source_unavailable';

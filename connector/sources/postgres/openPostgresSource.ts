@@ -1,0 +1,63 @@
+import iconv from 'iconv-lite';
+import { PostgresQueryCompiler, sql } from 'kysely';
+
+import type { Source } from '../Source';
+import { checkServerUrl } from '../sql/checkServerUrl';
+import { createSearchPattern } from '../sql/createSearchPattern';
+import { referenceColumn, selectColumn } from '../sql/fragments';
+import type { Sql, SqlColumn, SqlTable } from '../sql/SqlDialect';
+import { openSqlSource } from '../sql/SqlSource';
+import { PostgresConnection } from './PostgresConnection';
+import { readPostgresTables } from './readPostgresTables';
+
+/** Columns keep their ordinals, so that adding or dropping an empty one changes no hash. */
+function hashColumns(table: SqlTable, columns: SqlColumn[]): Sql {
+  const fields = Array.from({ length: columns.at(-1)?.ordinal ?? 0 }, (_, index) => {
+    const column = columns.find(({ ordinal }) => ordinal === index + 1);
+    return column ? referenceColumn(table, column) : sql`null`;
+  });
+  return sql`md5(rtrim(row(${sql.join(fields)})::text, ',)'))`;
+}
+
+function convertToText(reference: Sql, column: SqlColumn): Sql {
+  const isBinary = column.typeFamily === 'bytea';
+  return isBinary
+    ? sql`encode(${reference}, 'hex')`
+    : sql`${selectColumn(reference, column)}::text`;
+}
+
+/** The server refuses a parameter with a character that its encoding, such as WIN1251, lacks. */
+function isStorable(text: string, serverEncoding: string): boolean {
+  if (serverEncoding === 'UTF8' || !iconv.encodingExists(serverEncoding)) return true;
+  return iconv.decode(iconv.encode(text, serverEncoding), serverEncoding) === text;
+}
+
+export async function openPostgresSource(url: string): Promise<Source> {
+  checkServerUrl(url);
+  let serverEncoding = '';
+  return openSqlSource({
+    compiler: new PostgresQueryCompiler(),
+    connectionLimits: { read: 8, filter: 4, search: 6, write: 16 },
+    async openConnection() {
+      const connection = await PostgresConnection.open(url);
+      serverEncoding = connection.serverEncoding;
+      return connection;
+    },
+    readTables: readPostgresTables,
+    limitSyntax: 'limit',
+    lockSyntax: 'forUpdate',
+    hasRowComparison: true,
+    hasExactRowCount: true,
+    defaultValuesClause: sql`default values`,
+    convertToText,
+    search: {
+      createPattern: (foldedText) =>
+        createSearchPattern(foldedText, (spelling) => isStorable(spelling, serverEncoding)),
+      // A nondeterministic collation supports no pattern matching.
+      matchPattern: (text, pattern) => sql`${text} collate "C" ~ ${pattern}`,
+    },
+    hashColumns,
+    digestBlob: (reference) => sql`md5(${reference})`,
+    transactionIds: { expression: 'txid_current()', statusQuery: 'select txid_status($1)' },
+  });
+}
