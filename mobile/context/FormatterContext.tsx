@@ -1,10 +1,32 @@
-import { createContext } from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 
-import type { Formatter } from '@/format/createFormatter';
+import { createFormatter, type Formatter } from '@/format/createFormatter';
 
+import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
-export const FormatterContext = createContext<Formatter | null>(null);
+const FormatterContext = createContext<Formatter | null>(null);
+
+/** Rebuilds the formatter in the foreground, since the time zone or the day may have changed. */
+export function FormatterProvider({ children }: { children: ReactNode }) {
+  const { clock, lifecycle, system } = useServices();
+  // The locale is read once: numbers already typed must keep the meaning of their separators.
+  const createCurrentFormatter = useMemo(() => {
+    const locale = system.getLocale();
+    return () => createFormatter(locale, () => clock.getNow());
+  }, [clock, system]);
+  const [formatter, setFormatter] = useState(createCurrentFormatter);
+
+  useEffect(
+    () =>
+      lifecycle.subscribe((activity) => {
+        if (activity === 'active') setFormatter(createCurrentFormatter());
+      }),
+    [lifecycle, createCurrentFormatter],
+  );
+
+  return <FormatterContext value={formatter}>{children}</FormatterContext>;
+}
 
 export function useFormatter(): Formatter {
   return useRequiredContext(FormatterContext, 'FormatterContext');

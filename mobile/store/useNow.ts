@@ -2,6 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 
+/** Often enough for text such as "5 min ago". */
+export const TIME_AGO_INTERVAL_MS = 30_000;
+
 /** The clock's epoch milliseconds, renewed every `intervalMs`. */
 export function useNow(intervalMs: number): number {
   const { clock } = useServices();

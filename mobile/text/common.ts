@@ -8,6 +8,8 @@ export const commonText = {
   save: 'Save',
   tryAgain: 'Try again',
   loading: 'Loading',
+  clearSearch: 'Clear search',
+  refreshFailed: 'Could not refresh',
   required: 'Required',
   offline: 'Offline',
   readOnly: 'Read-only',

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { runStorageCommand } from '@/components/ui/runStorageCommand';
+import { showToast } from '@/components/ui/showToast';
+import { useServices } from '@/context/ServicesContext';
+import type { Conflict } from '@/models/ChangeSummary';
+import { useForms } from '@/store/useForms';
+import { useSession } from '@/store/useSession';
+import { text } from '@/text';
+
+export function useConflictsScreen(connectionId: string) {
+  const { haptics } = useServices();
+  const session = useSession(connectionId);
+  const forms = useForms(session);
+  const conflicts = useStore(session.queue, (queue) => queue.conflicts);
+  const [isResolving, setIsResolving] = useState(false);
+
+  async function resolveConflict({ changeId, recordTitle }: Conflict, choice: 'mine' | 'server') {
+    setIsResolving(true);
+    const isResolved = await runStorageCommand(() => session.resolveConflict(changeId, choice));
+    setIsResolving(false);
+    if (!isResolved) return;
+    haptics.signalSuccess();
+    showToast('success', text.conflicts.kept[choice], recordTitle);
+  }
+
+  return { session, forms, conflicts, isResolving, resolveConflict };
+}

@@ -1,0 +1,32 @@
+import Animated, { LinearTransition, type FlatListPropsWithLayout } from 'react-native-reanimated';
+
+import { ANIMATION_DURATION_MS, spacing } from '@/styles/metrics';
+
+import { useScreenContentStyle } from './useScreenLayout';
+
+/** Mounts the rows of this many screen heights, however long the list is. */
+const WINDOW_SIZE = 7;
+const INITIAL_ROW_COUNT = 12;
+const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
+
+interface ScreenListProps<Item> extends FlatListPropsWithLayout<Item> {
+  /** Leaves room under the last row for the tab bar or a FloatingButton. */
+  hasFloatingControl?: boolean;
+}
+
+/** A Screen's body as a virtualised list of cards. */
+export function ScreenList<Item>({ hasFloatingControl, ...listProps }: ScreenListProps<Item>) {
+  const contentStyle = useScreenContentStyle({ hasFloatingControl });
+  return (
+    <Animated.FlatList
+      itemLayoutAnimation={ROW_TRANSITION}
+      windowSize={WINDOW_SIZE}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+      ListHeaderComponentStyle={{ gap: spacing.md }}
+      {...listProps}
+    />
+  );
+}
