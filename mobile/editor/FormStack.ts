@@ -6,7 +6,7 @@ import type { LocalRecord } from '@/models/LocalRecord';
 import type { Draft, RecordEdit } from '@/models/RecordEdit';
 import type { ConnectionSession, RecordDetail } from '@/sync/types';
 
-import { EditEvaluator, type EvaluationContext } from './EditEvaluator';
+import { EditEvaluator, type EvaluatedRecord, type EvaluationContext } from './EditEvaluator';
 import { applyChildEdit, findForm, isEmptyEdit } from './recordEdits';
 import { findIssues, RecordForm } from './RecordForm';
 
@@ -50,6 +50,10 @@ export class FormStack {
     return this.children.at(-1)?.form ?? this.root;
   }
 
+  private get parentOfTop(): RecordForm {
+    return this.children.at(-2)?.form ?? this.root;
+  }
+
   get designs(): readonly FormDefinition[] {
     return this.editEvaluator.context.forms;
   }
@@ -88,12 +92,22 @@ export class FormStack {
   openChild(subForm: SubForm, edit: RecordEdit, isRestored = false): RecordForm | undefined {
     const design = findForm(this.designs, subForm.formId);
     // A second tap on a row arrives after its editor has opened.
-    const isRowOfTop = this.top.record.form.subForms.includes(subForm);
+    const isRowOfTop = this.top.record.form.subForms.some(
+      ({ id, formId }) => id === subForm.id && formId === subForm.formId,
+    );
     if (!design || !isRowOfTop) return undefined;
     const form = this.createForm(design, edit, subForm, isRestored);
     const stopQueries = this.startChildQueries(design, edit);
     this.setChildren([...this.children, { form, subForm, stopQueries }]);
     return form;
+  }
+
+  /** The row beside the one in the top child editor. A row that is not listed yet counts as last. */
+  findSibling(subForm: SubForm, key: string, step: 1 | -1): EvaluatedRecord | undefined {
+    const rows =
+      this.parentOfTop.record.childLists.find((it) => it.subForm.id === subForm.id)?.rows ?? [];
+    const index = rows.findIndex(({ edit }) => edit.key === key);
+    return rows[(index === -1 ? rows.length : index) + step];
   }
 
   /** Closes the top child editor and drops its input. */
@@ -107,8 +121,8 @@ export class FormStack {
     const child = this.children.at(-1);
     if (!child) return;
     const edit = { ...child.form.record.edit, ...overrides };
-    const parent = this.children.at(-2)?.form ?? this.root;
-    if (child.form.isDirty() || !isEmptyEdit(edit)) parent.applyChild(child.subForm.id, edit);
+    if (child.form.isDirty() || !isEmptyEdit(edit))
+      this.parentOfTop.applyChild(child.subForm.id, edit);
     this.closeChild();
   }
 

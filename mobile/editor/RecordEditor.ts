@@ -56,6 +56,8 @@ export class RecordEditor {
   readonly query: LiveQuery<RecordDetail> | null;
   readonly draftId: string;
   readonly draftWriter: DraftWriter;
+  /** False once the screen has gone, so that a late answer navigates nowhere. */
+  isStarted = false;
   private previousDetail: RecordDetail;
 
   /** Has no effect outside the instance until `start`. */
@@ -86,9 +88,11 @@ export class RecordEditor {
         if (data !== this.previousDetail) this.applyLatestDetail();
       }),
     ];
+    this.isStarted = true;
     this.applyDesigns();
     this.query?.start();
     return () => {
+      this.isStarted = false;
       subscriptions.forEach((unsubscribe) => unsubscribe?.());
       this.query?.stop();
       this.store.getState().stack?.children.forEach((child) => child.stopQueries());
@@ -117,6 +121,14 @@ export class RecordEditor {
     this.store.setState({ activity: 'closed', hasUnsavedInput: false });
     this.draftWriter.scheduleWrite();
     await this.draftWriter.flush();
+  }
+
+  /** Leaves the input in its draft. Resolves with false, and stays open, if that cannot be stored. */
+  async closeWithDraft(): Promise<boolean> {
+    await this.draftWriter.flush();
+    if (this.store.getState().hasDraftFailed) return false;
+    this.store.setState({ activity: 'closed', hasUnsavedInput: false });
+    return true;
   }
 
   /** An untouched record takes the latest read. An edited one keeps its base, with a notice. */

@@ -98,7 +98,23 @@ export class RecordForm {
     if (option) this.setLookupText(field, option.text);
   }
 
-  setLookupText(field: string, text: string): void {
+  /** For a value that came from a default or a scan: adds its text, and fills empty copy fields. */
+  completeOption(field: string, option: LookupOption): void {
+    const copiedValues = Object.entries(option.copiedValues ?? {}).filter(
+      ([copiedField]) => this.record.evaluator.getFieldValue(copiedField) === null,
+    );
+    this.selectOption(field, { ...option, copiedValues: Object.fromEntries(copiedValues) });
+  }
+
+  showPage(pageIndex: number): void {
+    this.store.setState({ pageIndex });
+  }
+
+  finishReveal(): void {
+    this.store.setState({ revealedControlId: null });
+  }
+
+  private setLookupText(field: string, text: string): void {
     const { edit } = this.record;
     this.setEdit({ ...edit, lookupTexts: { ...edit.lookupTexts, [field]: text } });
   }

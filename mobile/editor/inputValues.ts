@@ -73,13 +73,21 @@ export function parseInputs(
   );
 }
 
-/** A checkbox or a choice may be bound to a boolean column, or to one that holds 1 and 0. */
+/** A checkbox may be bound to a boolean column, or to one that holds 1 and 0. */
 export function isCheckedValue(value: FieldValue): boolean {
   return typeof value === 'string' ? !/^(0*\.?0*|false)$/i.test(value.trim()) : value === true;
 }
 
 export function createCheckboxValue(control: Control, isChecked: boolean): FieldValue {
   return control.dataType === 'bool' ? isChecked : String(Number(isChecked));
+}
+
+/** The option that `value` stands for (a column may store `1` as `1.00`), or else its own text. */
+export function findSelectedOption(control: Control, value: FieldValue): string | null {
+  if (typeof value !== 'string' || isEmptyValue(value)) return null;
+  const isSameNumber = (option: string) =>
+    control.dataType === 'decimal' && Number(option) === Number(value);
+  return control.options?.find((option) => option === value || isSameNumber(option)) ?? value;
 }
 
 /** The name of a column in react-hook-form, which reads dots and brackets as a path. */

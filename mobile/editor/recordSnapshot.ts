@@ -1,7 +1,6 @@
 import type { FieldValue, FieldValues } from '@rowpad/protocol/record';
 
 import type { LocalRecord } from '@/models/LocalRecord';
-import type { RecordDetail } from '@/sync/types';
 
 import type { EvaluatedRecord } from './EditEvaluator';
 import { findFieldControl, isNumberInput } from './inputValues';
@@ -35,12 +34,4 @@ export function createRecordSnapshot(record: EvaluatedRecord): LocalRecord {
   }
   const stamps = edit.base ?? { updatedAt: null, updatedBy: null, rowVersion: null, pending: null };
   return { ...stamps, formId: form.id, key: edit.key, values, lookupTexts };
-}
-
-export function createDetailSnapshot(record: EvaluatedRecord): RecordDetail {
-  const children = record.childLists.map(
-    ({ subForm, rows, isComplete }) =>
-      [subForm.id, isComplete ? rows.map(createRecordSnapshot) : null] as const,
-  );
-  return { record: createRecordSnapshot(record), children: Object.fromEntries(children) };
 }
