@@ -24,7 +24,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Segment<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** `tab` switches between views; `radio` sets a value. */
   role?: 'radio' | 'tab';
 }
