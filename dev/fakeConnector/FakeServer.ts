@@ -6,6 +6,7 @@ import type {
   PairResponse,
 } from '@rowpad/protocol/api';
 import type { ErrorCode } from '@rowpad/protocol/errors';
+import { getKeyFields } from '@rowpad/protocol/formFields';
 import { MAX_ATTACHMENT_BYTES } from '@rowpad/protocol/limits';
 import type { FormRecord } from '@rowpad/protocol/record';
 
@@ -84,7 +85,7 @@ export class FakeServer {
   receiveChange(change: ChangeRequest, user: string): FormRecord | null {
     const payload = JSON.stringify(change);
     const journalEntry = this.journal.get(change.id);
-    if (journalEntry?.payload === payload) return journalEntry.result;
+    if (journalEntry?.payload === payload) return this.createReplay(journalEntry.result);
     if (journalEntry) {
       throw new ConnectorError('change_id_reused', `id "${change.id}" has another payload`);
     }
@@ -115,6 +116,18 @@ export class FakeServer {
     const image = this.database.images.get(String(row?.values[field]));
     if (!image) throw new ConnectorError('not_found', `field "${field}" holds no image`);
     return image;
+  }
+
+  /** The journal holds no record values, so a row that has changed since gives only its keys. */
+  private createReplay(result: FormRecord | null): FormRecord | null {
+    if (!result) return null;
+    const form = this.database.getForm(result.formId);
+    const row = findRowByKey(this.database, form, result.key);
+    if (row?.rowVersion === result.rowVersion) return result;
+    const linkFields = row ? form.subForms.map(({ parentField }) => parentField) : [];
+    const fields = [...getKeyFields(form), ...linkFields];
+    const values = Object.fromEntries(fields.map((field) => [field, result.values[field] ?? null]));
+    return { ...result, values, lookupTexts: {} };
   }
 
   private checkLicence(): void {

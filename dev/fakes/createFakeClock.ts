@@ -21,6 +21,7 @@ export function createFakeClock(startTime = DEFAULT_START_TIME): FakeClock {
 
   return {
     getNow: () => origin + elapsedMs,
+    getUptime: () => elapsedMs,
     startTimer(delayMs, callback) {
       const timer = { dueAtMs: elapsedMs + Math.max(delayMs, 0), callback };
       timers.add(timer);

@@ -1,8 +1,16 @@
-import type { ErrorCode } from '@rowpad/protocol/errors';
+import { HTTP_STATUS_BY_ERROR_CODE, type ErrorCode } from '@rowpad/protocol/errors';
 import type { FormRecord } from '@rowpad/protocol/record';
 
-/** `unreachable` covers timeouts and TLS failures; `invalid_response` is a foreign server. */
-export type ConnectorErrorCode = ErrorCode | 'unreachable' | 'invalid_response' | 'cancelled';
+/**
+ * `unreachable` covers timeouts and TLS failures; `invalid_response` is a foreign server;
+ * `different_connector` is a connector other than the one that a connection was paired with.
+ */
+export type ConnectorErrorCode =
+  ErrorCode | 'unreachable' | 'invalid_response' | 'cancelled' | 'different_connector';
+
+export function isKnownErrorCode(code: unknown): code is ErrorCode {
+  return typeof code === 'string' && Object.hasOwn(HTTP_STATUS_BY_ERROR_CODE, code);
+}
 
 export class ConnectorError extends Error {
   override readonly name = 'ConnectorError';
@@ -20,4 +28,11 @@ export class ConnectorError extends Error {
     this.field = details.field;
     this.serverRecord = details.serverRecord;
   }
+}
+
+/** Any other error is a fault on the device, which is handled like one of the connector. */
+export function convertToConnectorError(error: unknown): ConnectorError {
+  return error instanceof ConnectorError
+    ? error
+    : new ConnectorError('internal_error', String(error));
 }

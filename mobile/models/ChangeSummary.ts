@@ -24,6 +24,7 @@ export interface ChangeSummary {
   recordTitle: string;
   op: ChangeOperation;
   createdAt: string;
+  /** A change that waits for an automatic retry is `queued`, with `failure` and `nextRetryAt`. */
   state: PendingState | 'done';
   childCount: number;
   imageCount: number;
@@ -34,12 +35,16 @@ export interface ChangeSummary {
   isBlocked: boolean;
   /** The connector refused it, so it was certainly not applied and can be corrected. */
   isEditable: boolean;
+  /** It was sent and no answer arrived, so the connector may have applied it. */
+  isOutcomeUnknown: boolean;
   /** From 0 to 1 while images upload. */
   uploadProgress: number | null;
 }
 
 export interface Conflict {
   changeId: string;
+  /** The id of its ChangeSummary, which differs from `changeId` for a child record. */
+  summaryId: string;
   formId: string;
   key: string;
   recordTitle: string;

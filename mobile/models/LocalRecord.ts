@@ -13,6 +13,13 @@ export interface LocalRecord {
   updatedBy: string | null;
   /** Null while the record exists on this device only. */
   rowVersion: string | null;
-  /** The record's latest unfinished change; `state` is the worst state among all of them. */
-  pending: { changeId: string; state: PendingState; createdAt: string } | null;
+  pending: {
+    /** The ChangeSummary of the record's latest unfinished change. */
+    changeId: string;
+    /** The worst state among all of its unfinished changes. */
+    state: PendingState;
+    createdAt: string;
+    /** Set when only changes of its children are unfinished, so `values` are the server's. */
+    isApplied?: true;
+  } | null;
 }

@@ -86,15 +86,17 @@ export interface SaveReceipt {
   outcome: Promise<SaveOutcome>;
 }
 
+export interface SaveOptions {
+  draftId?: string;
+  replacesChangeId?: string;
+}
+
 export interface ChangeCommands {
   /**
    * Resolves once the change is in the persisted queue, and rejects if it could not be stored.
    * Removes the draft `draftId`, and replaces the unsent part of the change `replacesChangeId`.
    */
-  saveRecord(
-    edit: RecordEdit,
-    options?: { draftId?: string; replacesChangeId?: string },
-  ): Promise<SaveReceipt>;
+  saveRecord(edit: RecordEdit, options?: SaveOptions): Promise<SaveReceipt>;
   deleteRecord(record: LocalRecord, children: RecordDetail['children']): Promise<SaveReceipt>;
   /** The unsent part of an editable change, for the editor to correct. */
   getEditOfChange(changeId: string): RecordEdit | undefined;
@@ -132,6 +134,8 @@ export interface ConnectionSession extends ChangeCommands {
 
   createId(): string;
   createTemporaryKey(): string;
+  /** The key that the connector assigned once the record's insert is done, or else `key`. */
+  resolveKey(formId: string, key: string): string;
   saveDraft(draft: Draft): Promise<void>;
   discardDraft(draftId: string): Promise<void>;
 
@@ -141,19 +145,24 @@ export interface ConnectionSession extends ChangeCommands {
   loadImage(image: ImageReference): Promise<string>;
 }
 
+export interface PairingRequest {
+  address: ConnectorAddress;
+  code: string;
+  deviceName: string;
+  /** The connection to re-pair. Its queue is kept. */
+  connectionId?: string;
+  /** Repeats a request that `different_connector` refused, and moves the unsent changes over. */
+  isTransferConfirmed?: boolean;
+}
+
 export interface SyncEngine {
   connections: ReadonlyStore<{ connections: Connection[] }>;
   /** Reads stored connections, queues and drafts, then starts the senders. */
   load(): Promise<void>;
   dispose(): void;
   getSession(connectionId: string): ConnectionSession | undefined;
-  /** With `connectionId`, re-pairs and keeps the queue. Rejects with a ConnectorError. */
-  pairConnection(request: {
-    address: ConnectorAddress;
-    code: string;
-    deviceName: string;
-    connectionId?: string;
-  }): Promise<Connection>;
+  /** A connector that is already paired keeps its connection. Rejects with a ConnectorError. */
+  pairConnection(request: PairingRequest): Promise<Connection>;
   renameConnection(connectionId: string, name: string): Promise<void>;
   /** Keeps the token and the queue. Rejects with a ConnectorError if `address` refuses the token. */
   changeAddress(connectionId: string, address: ConnectorAddress): Promise<void>;
