@@ -2,13 +2,19 @@ import type { RowSelection, Source, SourceTransaction } from '../sources/Source'
 import { SourceError } from '../sources/SourceError';
 import type { Intent, RowState } from './Intent';
 
-type IntentOutcome = 'applied' | 'not_applied' | 'uncertain' | 'in_progress';
+/** `pending` can still be determined later; `uncertain` never can. */
+export type IntentOutcome = 'applied' | 'not_applied' | 'uncertain' | 'pending';
 
 const OUTCOME_BY_TRANSACTION_OUTCOME = {
   committed: 'applied',
   aborted: 'not_applied',
-  in_progress: 'in_progress',
+  in_progress: 'pending',
 } as const;
+
+/** The source answered and refused, as opposed to being unreachable, locked or busy. */
+export function isPermanentRefusal(error: unknown): boolean {
+  return error instanceof SourceError && error.code !== 'source_unavailable';
+}
 
 /** Locking waits for a COMMIT that the database may still be carrying out. */
 async function compareRowVersions(
@@ -42,8 +48,8 @@ export async function findIntentOutcome(source: Source, intent: Intent): Promise
     }
     return await source.runTransaction((transaction) => compareRowVersions(transaction, intent));
   } catch (error) {
-    // Any other refusal is permanent, such as a dropped table, and must not block all writes.
-    if (error instanceof SourceError && error.code !== 'source_unavailable') return 'uncertain';
+    // The intent of a dropped table, for example, must not block all writes.
+    if (isPermanentRefusal(error)) return 'uncertain';
     throw error;
   }
 }

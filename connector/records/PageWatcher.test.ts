@@ -1,0 +1,84 @@
+import { expect, it, vi } from 'vitest';
+
+import { startTestConnector } from '../http/testing/startTestConnector';
+import { describeEachEngine } from '../http/testing/describeEachEngine';
+
+/** Starts a connector on which Ana's request for the first page is being held. */
+async function startWithHeldRequest({ signal, ...options } = {}) {
+  const connector = await startTestConnector(options);
+  const page = await connector.client.getPage();
+  const readRows = vi.spyOn(connector.source, 'readRows');
+  const heldResponse = connector.client.watchPage(page, {}, { signal });
+  await vi.waitUntil(() => readRows.mock.settledResults[0]?.type === 'fulfilled', 30_000);
+  return { ...connector, page, heldResponse };
+}
+
+describeEachEngine('a held request', (engine) => {
+  it("returns another device's edit with its stamp", async () => {
+    const { client, pairClient } = await startWithHeldRequest({ engine });
+    const page = await client.getPage({ key: '1' });
+    const heldResponse = client.watchPage(page, { key: '1' });
+    await pairClient('Ben').updateRecord('1', { quantity: '9' });
+    expect((await heldResponse).body.records).toMatchObject([
+      { values: { quantity: '9' }, updatedBy: 'Ben' },
+    ]);
+  });
+
+  it('returns a desktop edit', async () => {
+    const { database, heldResponse } = await startWithHeldRequest({ engine });
+    await database.execute('UPDATE orders SET quantity = 9 WHERE id = 1');
+    expect((await heldResponse).body.records[0].values.quantity).toBe('9');
+  });
+});
+
+it.each(['', 'W/'])('returns 304 for a matching %sETag', async (prefix) => {
+  const { client } = await startTestConnector();
+  const { etag } = (await client.getPage()).headers;
+  const response = await client.getPage({}, { headers: { 'if-none-match': prefix + etag } });
+  expect(response).toMatchObject({ status: 304, headers: { etag } });
+});
+
+it('returns 304 when the wait ends without a change', async () => {
+  const { client } = await startTestConnector();
+  expect((await client.watchPage(await client.getPage(), {}, { waitSeconds: 1 })).status).toBe(304);
+});
+
+it('returns a page that changed before the request', async () => {
+  const { client, database } = await startTestConnector();
+  const page = await client.getPage();
+  await database.execute('DELETE FROM orders WHERE id = 3');
+  expect((await client.watchPage(page)).body.records).toHaveLength(2);
+});
+
+it('returns 401 instead of the page if the device was revoked while it waited', async () => {
+  const { client, devices, database, heldResponse } = await startWithHeldRequest();
+  devices.revokeToken(client.deviceToken);
+  await database.execute('UPDATE orders SET quantity = 9');
+  expect((await heldResponse).status).toBe(401);
+});
+
+it('answers held requests when the server closes', async () => {
+  const { stop, heldResponse } = await startWithHeldRequest();
+  await stop();
+  expect(await heldResponse).toMatchObject({ status: 304, headers: { connection: 'close' } });
+});
+
+it('returns 429 past heldRequestsPerDevice', async () => {
+  const { client, page } = await startWithHeldRequest({ limits: { heldRequestsPerDevice: 1 } });
+  expect(await client.watchPage(page)).toMatchObject({
+    status: 429,
+    body: { code: 'rate_limited' },
+  });
+});
+
+it('does not count a held request whose client has left', async () => {
+  const controller = new AbortController();
+  const { client, page, heldResponse } = await startWithHeldRequest({
+    limits: { heldRequestsPerDevice: 1 },
+    signal: controller.signal,
+  });
+  controller.abort();
+  await expect(heldResponse).rejects.toThrow();
+  const getStatus = async () => (await client.watchPage(page, {}, { waitSeconds: 1 })).status;
+  await expect.poll(getStatus, { timeout: 8000 }).toBe(304);
+});

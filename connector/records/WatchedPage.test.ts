@@ -1,0 +1,102 @@
+import pLimit from 'p-limit';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+
+import { WatchedPage } from './WatchedPage';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+/** A page that shows record 1 and takes `readDurationMs` of fake time to read. */
+function createWatchedPage(readDurationMs = 0, limitConcurrency = pLimit(1)) {
+  const stored = { etag: 'v1' };
+  const readPage = vi.fn(async () => {
+    const page = { etag: stored.etag, recordKeys: ['1'] };
+    if (readDurationMs > 0) await new Promise((resolve) => setTimeout(resolve, readDurationMs));
+    return page;
+  });
+  const page = new WatchedPage(readPage, limitConcurrency);
+  const watch = (etag = 'v1', signal = new AbortController().signal) => {
+    const onSettled = vi.fn();
+    page.waitForChange(etag, signal).then(onSettled, onSettled);
+    return onSettled;
+  };
+  return { page, stored, readPage, watch };
+}
+
+it('shares each poll among its requests', async () => {
+  const { readPage, watch } = createWatchedPage();
+  for (let index = 0; index < 100; index += 1) watch();
+  await vi.advanceTimersByTimeAsync(0);
+  readPage.mockClear();
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(readPage).toHaveBeenCalledTimes(5);
+});
+
+it.each([['1'], ['2'], [undefined]])('rereads at once after a write to record %s', async (key) => {
+  const { page, stored, watch } = createWatchedPage();
+  const onSettled = watch();
+  await vi.advanceTimersByTimeAsync(0);
+  stored.etag = 'v2';
+  page.handleWrite(key);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(onSettled).toHaveBeenCalledWith(expect.objectContaining({ etag: 'v2' }));
+});
+
+it('rereads a page that shows the written record ahead of queued polls', async () => {
+  const limitConcurrency = pLimit(1);
+  void limitConcurrency(() => new Promise(() => {}));
+  const { page, stored, watch } = createWatchedPage(0, limitConcurrency);
+  const onSettled = watch();
+  await vi.advanceTimersByTimeAsync(0);
+  stored.etag = 'v2';
+  page.handleWrite('1');
+  await vi.advanceTimersByTimeAsync(0);
+  expect(onSettled).toHaveBeenCalledOnce();
+});
+
+it('notices a write that commits during a read', async () => {
+  const { page, stored, watch } = createWatchedPage(10);
+  const onSettled = watch();
+  stored.etag = 'v2';
+  page.handleWrite('1');
+  await vi.advanceTimersByTimeAsync(25);
+  expect(onSettled).toHaveBeenCalledWith(expect.objectContaining({ etag: 'v2' }));
+});
+
+it('never answers with a page older than the one that the device has', async () => {
+  const { stored, watch } = createWatchedPage(10);
+  watch('v1');
+  stored.etag = 'v2';
+  const onSettled = watch('v2');
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(onSettled).not.toHaveBeenCalled();
+});
+
+it('reads a one-second query every 11 seconds, however often its table is written', async () => {
+  const { page, readPage, watch } = createWatchedPage(1000);
+  watch();
+  for (let second = 0; second < 30; second += 1) {
+    await vi.advanceTimersByTimeAsync(1000);
+    page.handleWrite('1');
+  }
+  expect(readPage).toHaveBeenCalledTimes(3);
+});
+
+it('stops polling when no request is held', async () => {
+  const { readPage, watch } = createWatchedPage();
+  const controller = new AbortController();
+  watch('v1', controller.signal);
+  await vi.advanceTimersByTimeAsync(0);
+  controller.abort();
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(readPage).toHaveBeenCalledOnce();
+});
+
+it('passes a failed poll to its requests', async () => {
+  const { readPage, watch } = createWatchedPage();
+  const onSettled = watch();
+  const error = new Error('connection lost');
+  readPage.mockRejectedValue(error);
+  await vi.advanceTimersByTimeAsync(200);
+  expect(onSettled).toHaveBeenCalledWith(error);
+});

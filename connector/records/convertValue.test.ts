@@ -1,0 +1,33 @@
+import { expect, it } from 'vitest';
+
+import { convertToColumnValue, convertToControlValue } from './convertValue';
+
+it.each([
+  ['0', 'bool', false],
+  ['-1', 'bool', true],
+  ['n', 'bool', false],
+  ['TRUE', 'bool', true],
+  ['maybe', 'bool', 'maybe'],
+  [true, 'int', '1'],
+  [false, 'string', 'false'],
+  ['2027-03-14T02:30:00', 'date', '2027-03-14'],
+  ['2027-03-14 02:30', 'datetime', '2027-03-14T02:30:00'],
+  ['2027-03-14', 'datetime', '2027-03-14T00:00:00'],
+  ['next week', 'date', 'next week'],
+  [null, 'bool', null],
+])('shows the stored %j in a %s control as %j', (value, dataType, expectedValue) => {
+  expect(convertToControlValue(value, { dataType })).toBe(expectedValue);
+});
+
+it.each([
+  [true, { dataType: 'int' }, null, '1'],
+  [false, { dataType: 'string' }, 'Y', 'N'],
+  [true, { dataType: 'string' }, null, '1'],
+  ['0', { dataType: 'bool' }, true, false],
+  ['2027-03-14', { dataType: 'datetime' }, null, '2027-03-14T00:00:00'],
+  ['2027-03-14', { dataType: 'datetime', hasOffset: true }, null, '2027-03-14T00:00:00Z'],
+  ['2027-03-14T00:00:00', { dataType: 'date' }, null, '2027-03-14'],
+  ['2027-03-14T02:30:00', { dataType: 'date' }, null, '2027-03-14T02:30:00'],
+])('writes %j to a column %j that holds %j as %j', (value, column, storedValue, expectedValue) => {
+  expect(convertToColumnValue(value, column, storedValue)).toBe(expectedValue);
+});
