@@ -4,6 +4,13 @@ import { defineConfig } from 'vitest/config';
 
 import { SkippedSuiteReporter } from './dev/testing/SkippedSuiteReporter';
 
+const browserTestOptions = {
+  globalSetup: ['e2e/support/serveApp.ts'],
+  testTimeout: 180_000,
+  maxWorkers: 2,
+  expect: { poll: { timeout: 20_000 } },
+};
+
 // `*.test.ts` runs here, on Node. `*.test.tsx` renders React Native and runs under jest-expo.
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
@@ -22,14 +29,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: {
-          name: 'e2e',
-          include: ['e2e/**/*.test.ts'],
-          globalSetup: ['e2e/support/serveApp.ts'],
-          testTimeout: 180_000,
-          maxWorkers: 2,
-          expect: { poll: { timeout: 20_000 } },
-        },
+        test: { name: 'e2e', include: ['e2e/**/*.test.ts'], ...browserTestOptions },
+      },
+      {
+        extends: true,
+        test: { name: 'screenshots', include: ['e2e/**/*.screenshots.ts'], ...browserTestOptions },
       },
     ],
   },

@@ -135,6 +135,12 @@ export class Phone {
     await this.tap('Pair');
   }
 
+  /** Pairs, and waits for the Forms tab. */
+  async pair(address, user) {
+    await this.submitPairing(address, DEV_PAIRING_CODE, user);
+    await this.waitForText(/^\d+ forms?$/i);
+  }
+
   close() {
     return this.page.context().close();
   }
