@@ -138,7 +138,35 @@ export class Phone {
   /** Pairs, and waits for the Forms tab. */
   async pair(address, user) {
     await this.submitPairing(address, DEV_PAIRING_CODE, user);
-    await this.waitForText(/^\d+ forms?$/i);
+    await this.page.getByRole('tab', { name: /^Forms/ }).waitFor();
+  }
+
+  /** From the Forms tab. */
+  async openRecord(formName, recordTitle) {
+    await this.tapText(formName);
+    await this.tapText(recordTitle);
+    await this.getTappable('More actions').waitFor();
+  }
+
+  async chooseOption(label, optionText) {
+    await this.tap(label);
+    await this.fill('Search', optionText);
+    await this.tap(optionText);
+  }
+
+  /** Signs on the open signature pad. */
+  sign() {
+    const stroke = [
+      [0.1, 0.7],
+      [0.2, 0.2],
+      [0.25, 0.75],
+      [0.35, 0.4],
+      [0.45, 0.7],
+      [0.55, 0.45],
+      [0.65, 0.65],
+      [0.9, 0.5],
+    ];
+    return this.drag(this.page.getByLabel('Signature area'), stroke);
   }
 
   close() {
