@@ -4,9 +4,7 @@ import type { FormDefinition } from '@rowpad/protocol/form';
 import { completeForm } from './completeForm';
 import type { StoredDesign } from './formDesign';
 import { findColumn, type TablesByName } from './SourceSchema';
-import { findParents } from './subFormTree';
 
-/** Returns `form` itself if its table still has every column. */
 function removeDroppedColumns(form: FormDefinition, tables: TablesByName): FormDefinition {
   const table = tables.get(form.table);
   if (!table) return form;
@@ -15,8 +13,6 @@ function removeDroppedColumns(form: FormDefinition, tables: TablesByName): FormD
     [field, latitudeField, longitudeField].every(isPresent),
   );
   const { updatedAtField, updatedByField } = form;
-  const otherFields = [...form.listColumns, updatedAtField, updatedByField];
-  if (controls.length === form.controls.length && otherFields.every(isPresent)) return form;
   return {
     ...form,
     controls,
@@ -27,19 +23,15 @@ function removeDroppedColumns(form: FormDefinition, tables: TablesByName): FormD
 }
 
 /**
- * The definitions that devices receive. A form outlives a column that was dropped from its table,
- * unless a formula or condition needs it: then requests fail rather than store a wrong result.
+ * The definitions that devices receive. A form outlives a column that was dropped from its table.
+ * If a formula needed that column, the form becomes read-only rather than store a wrong result.
  */
 export function createServedForms(designs: StoredDesign[], tables: TablesByName): FormDefinition[] {
-  const forms = designs.map((design) => completeForm(design, tables));
-  const reducedForms = forms.map((form) => removeDroppedColumns(form, tables));
-  return forms.map((form, formIndex) => {
-    const reducedForm = reducedForms[formIndex] ?? form;
-    if (reducedForm === form) return form;
-    const parents = findParents(form.id, reducedForms);
-    const isValid = [reducedForm, ...parents].every(
-      (affectedForm) => checkFormDesign(affectedForm, reducedForms).length === 0,
+  const forms = designs.map((design) => removeDroppedColumns(completeForm(design, tables), tables));
+  return forms.map((form) => {
+    const hasBrokenFormula = checkFormDesign(form, forms).some(({ path }) =>
+      path.endsWith('.expression'),
     );
-    return isValid ? reducedForm : form;
+    return hasBrokenFormula ? { ...form, readOnly: true } : form;
   });
 }

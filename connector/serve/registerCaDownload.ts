@@ -4,7 +4,7 @@ import { CA_DOWNLOAD_PATH, readCertificates } from '../certificates/certificateF
 
 /** Lets a phone's browser fetch the CA certificate, which it needs before it can pair. */
 export function registerCaDownload(server: FastifyInstance, dataDirectory: string): void {
-  server.get(CA_DOWNLOAD_PATH, { config: { isPublic: true } }, (_request, reply) =>
+  server.get(CA_DOWNLOAD_PATH, (_request, reply) =>
     // With this type iOS offers to install the certificate, and Android saves it.
     reply.type('application/x-x509-ca-cert').send(readCertificates(dataDirectory).authority.raw),
   );

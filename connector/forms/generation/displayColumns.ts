@@ -89,6 +89,7 @@ export function chooseListColumns(
   const columns = getDisplayableColumns(table).filter(({ name }) => !excludedFields.includes(name));
   const isReference = createReferenceTest(table);
   const isKey: ColumnTest = ({ name }) => keyFields.includes(name);
+  const isLeading: ColumnTest = (column) => columns.indexOf(column) < MIN_LIST_COLUMN_COUNT;
   const select = (test: ColumnTest, count = Infinity) => columns.filter(test).slice(0, count);
 
   const titleColumns = findTitleColumns(table).filter((column) => columns.includes(column));
@@ -99,7 +100,7 @@ export function chooseListColumns(
     ...select((column) => isKey(column) && (isKnownByKey || column.dataType === 'string')),
     ...select(isCode, 2),
     ...select(isName, titleColumns.length + 1),
-    ...select((column) => isReference(column) && !column.isNullable, 1),
+    ...select((column) => isReference(column) && (!column.isNullable || isLeading(column)), 1),
     ...select((column) => isDate(column) && !SECONDARY_DATE_PATTERN.test(getPhrase(column)), 1),
     ...select((column) => !column.isNullable && SUMMARY_PATTERN.test(getPhrase(column))),
     ...select((column) => SUMMARY_PATTERN.test(getPhrase(column))),
