@@ -57,6 +57,10 @@ export function createFakeConnector({
     dropNextResponse() {
       transport.droppedResponseCount += 1;
     },
+    /** As after a restart: the uploads that no change has used are gone. */
+    dropUploads() {
+      database.uploadedIds.clear();
+    },
     setLicenceState(licenceState: LicenceState) {
       server.licenceState = licenceState;
     },

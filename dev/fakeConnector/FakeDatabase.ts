@@ -21,6 +21,8 @@ export class FakeDatabase {
   forms: FormDefinition[];
   /** By attachment id, which is also the value of a blob column that holds the image. */
   readonly images = new Map<string, ImageData>();
+  /** The attachment ids that a change may use. */
+  readonly uploadedIds = new Set<string>();
   private readonly rowsByTable = new Map<string, FakeRow[]>();
   private readonly listeners = new Set<() => void>();
   private versionCount = 0;

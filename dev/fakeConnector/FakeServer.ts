@@ -108,7 +108,9 @@ export class FakeServer {
     if (image.bytes.length > MAX_ATTACHMENT_BYTES) {
       throw new ConnectorError('too_large', `body exceeds ${MAX_ATTACHMENT_BYTES} bytes`);
     }
-    return this.database.addImage(image);
+    const attachmentId = this.database.addImage(image);
+    this.database.uploadedIds.add(attachmentId);
+    return attachmentId;
   }
 
   readAttachment({ form, key, field }: AttachmentQuery): ImageData {

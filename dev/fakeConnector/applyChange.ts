@@ -22,7 +22,7 @@ function checkValues(
       throw new ConnectorError('unknown_field', `field "${field}" is not writable`, { field });
     }
     const control = findControlByField(form, field);
-    if (control && isImageControl(control) && value && !database.images.has(String(value))) {
+    if (control && isImageControl(control) && value && !database.uploadedIds.has(String(value))) {
       throw new ConnectorError('attachment_missing', `field "${field}" has no upload`, { field });
     }
     values[field] = typeof value === 'number' ? String(value) : value;

@@ -17,13 +17,16 @@ export class Sender {
   /** The change that could not reach the connector. All others wait for its retry. */
   private haltingChangeId: string | null = null;
   private activeRun: Promise<void> | null = null;
+  private currentEntryId: string | null = null;
   private sentCount = 0;
 
   constructor(private readonly context: SessionContext) {}
 
   getProgress(): QueueState['progress'] {
-    if (!this.activeRun) return null;
-    return { sentCount: this.sentCount, totalCount: this.sentCount + this.candidateIds.size + 1 };
+    const { candidateIds, currentEntryId, sentCount } = this;
+    if (currentEntryId === null) return null;
+    const remainingCount = candidateIds.size + (candidateIds.has(currentEntryId) ? 0 : 1);
+    return { sentCount, totalCount: sentCount + remainingCount };
   }
 
   getBacklogCount(): number {
@@ -41,13 +44,17 @@ export class Sender {
     return channel.hasNetwork() && !isHalted && (pauseReason === null || pauseReason === 'offline');
   }
 
-  /** Resolves when the sender has been through the entry, or has stopped. */
-  sendEntry(entryId: string): Promise<void> {
+  addEntry(entryId: string): void {
     this.candidateIds.add(entryId);
-    if (!this.canSend()) return Promise.resolve();
+    void this.startRun();
+  }
+
+  /** Resolves when the sender has been through the entry, or has stopped. */
+  waitForEntry(entryId: string): Promise<void> {
+    const isExpected = this.currentEntryId === entryId || this.candidateIds.has(entryId);
+    if (!this.activeRun || !isExpected) return Promise.resolve();
     return new Promise((resolve) => {
       getOrCreate(this.callbacksByEntryId, entryId, () => []).push(resolve);
-      void this.startRun();
     });
   }
 
@@ -76,10 +83,14 @@ export class Sender {
     do {
       const [entryId = ''] = this.candidateIds;
       this.candidateIds.delete(entryId);
-      if (await this.attemptEntry(entryId)) this.sentCount += 1;
-      if (!this.candidateIds.has(entryId)) this.runCallbacks([entryId]);
+      this.currentEntryId = entryId;
+      const wasAttempted = await this.attemptEntry(entryId);
+      if (this.candidateIds.has(entryId)) continue;
+      if (wasAttempted) this.sentCount += 1;
+      this.runCallbacks([entryId]);
     } while (this.candidateIds.size > 0 && this.canSend());
     this.activeRun = null;
+    this.currentEntryId = null;
     this.context.queue.updates.emit();
     this.runCallbacks([...this.callbacksByEntryId.keys()]);
   }
@@ -143,7 +154,8 @@ export class Sender {
     const isHalting = isOfflineCode(error.code) || error.code === 'rate_limited';
     if (isHalting) this.haltingChangeId = change.id;
     this.context.attempts.scheduleRetry(change.id, error, () => {
-      void (isHalting ? this.resume() : this.sendEntry(entry.id));
+      if (isHalting) void this.resume();
+      else this.addEntry(entry.id);
     });
   }
 }

@@ -69,15 +69,15 @@ export function createSaveCommands(
   const { queue, drafts, channel, attempts, services } = context;
   let lastSave: LastSave | undefined;
 
-  async function waitForOutcome(entryId: string): Promise<SaveOutcome> {
+  async function sendEntry(entryId: string): Promise<SaveOutcome> {
+    sender.addEntry(entryId);
     if (channel.hasNetwork() && !sender.canSend()) {
       // The licence may be active by now, or the connector back; either restarts the queue.
       const statusCheck = channel.checkStatus();
       if (!channel.isOffline()) await statusCheck;
     }
     const isAwaited = !channel.isOffline() && sender.getBacklogCount() <= MAX_AWAITED_BACKLOG;
-    const attempt = sender.sendEntry(entryId);
-    if (isAwaited) await attempt;
+    if (isAwaited) await sender.waitForEntry(entryId);
     return getOutcome(context, entryId);
   }
 
@@ -153,12 +153,13 @@ export function createSaveCommands(
   return {
     async saveRecord(edit, options = {}) {
       const changeId = await queue.mutex.run(() => storeEdit(edit, options));
+      const outcome = sendEntry(changeId);
       if (options.draftId !== undefined) await ignoreFailure(drafts.discardDraft(options.draftId));
-      return { changeId, outcome: waitForOutcome(changeId) };
+      return { changeId, outcome };
     },
     async deleteRecord(record, children) {
       const changeId = await queue.mutex.run(() => storeDelete(record, children));
-      return { changeId, outcome: waitForOutcome(changeId) };
+      return { changeId, outcome: sendEntry(changeId) };
     },
   };
 }
