@@ -1,12 +1,12 @@
 import { extname } from 'node:path';
 
+import { findAccessConnectionString } from './odbc/findAccessConnectionString';
+import { parseConnectionString } from './odbc/parseConnectionString';
 import type { Source, SourceOptions } from './Source';
 import { SourceError } from './SourceError';
 
 const ODBC_PREFIX_PATTERN = /^odbc:/i;
 const URL_SCHEME_PATTERN = /^([a-z][a-z\d+.-]+):\/\//i;
-/** A value in braces may hold semicolons, and doubles its closing braces. */
-const ODBC_ATTRIBUTE_PATTERN = /([^=;]+)=\s*(\{(?:[^}]|\}\})*\}|[^;]*)/g;
 const PUBLIC_ODBC_ATTRIBUTE_PATTERN = /^(?:dsn|filedsn|driver|server(?:name)?|port|database|dbq)$/i;
 
 export function isFileSource(sourceText: string): boolean {
@@ -17,9 +17,9 @@ export function isFileSource(sourceText: string): boolean {
 export function describeSource(sourceText: string): string {
   if (ODBC_PREFIX_PATTERN.test(sourceText)) {
     const connectionString = sourceText.replace(ODBC_PREFIX_PATTERN, '');
-    const attributes = [...connectionString.matchAll(ODBC_ATTRIBUTE_PATTERN)]
-      .filter(([, name = '']) => PUBLIC_ODBC_ATTRIBUTE_PATTERN.test(name.trim()))
-      .map(([attribute]) => attribute.trim());
+    const attributes = parseConnectionString(connectionString)
+      .filter(({ name }) => PUBLIC_ODBC_ATTRIBUTE_PATTERN.test(name))
+      .map(({ name, value }) => `${name}=${value}`);
     return `odbc:${attributes.join(';')}`;
   }
   // A connection string that lacks its prefix is taken for a path.
@@ -44,7 +44,6 @@ async function openServerSource(url: string): Promise<Source> {
 }
 
 async function openAccessSource(path: string): Promise<Source> {
-  const { findAccessConnectionString } = await import('./odbc/findAccessConnectionString');
   const connectionString = await findAccessConnectionString(path);
   if (connectionString !== undefined) return openSource(`odbc:${connectionString}`);
   return (await import('./access/openAccessFileSource')).openAccessFileSource(path);
@@ -76,7 +75,7 @@ async function openFileSource(path: string, options: SourceOptions): Promise<Sou
   }
 }
 
-/** Opens a URL, `odbc:` connection string or file. Only the driver that it needs is loaded. */
+/** Opens a URL, `odbc:` connection string or file. It loads one driver, and connects on first use. */
 export async function openSource(sourceText: string, options: SourceOptions = {}): Promise<Source> {
   if (isFileSource(sourceText)) return openFileSource(sourceText, options);
   if (!ODBC_PREFIX_PATTERN.test(sourceText)) return openServerSource(sourceText);

@@ -12,6 +12,7 @@ import {
   decodeText,
   floatCodec,
   hexCodec,
+  MAX_HEX_BYTES,
   textCodec,
   zonelessCodec,
 } from '../sql/codecs';
@@ -26,8 +27,6 @@ const BIT_COUNT_BY_TYPE: Record<string, number> = {
   year: 16,
 };
 const GEOMETRY_TYPE_PATTERN = /geom|point|linestring|polygon/;
-/** A binary column of at most this length holds an identifier or a hash, never an image. */
-const MAX_HEX_BYTES = 255;
 const MAX_TIMESTAMP_SECONDS = 2 ** 31 - 1;
 
 /** The server compares a number with a text parameter as doubles. */

@@ -5,8 +5,8 @@ import { checkServerUrl } from '../sql/checkServerUrl';
 import { hexCodec } from '../sql/codecs';
 import { createSearchPattern } from '../sql/createSearchPattern';
 import { selectColumn } from '../sql/fragments';
-import type { Sql, SqlColumn } from '../sql/SqlDialect';
-import { openSqlSource } from '../sql/SqlSource';
+import type { Sql, SqlColumn, SqlDialect } from '../sql/SqlDialect';
+import { SqlSource } from '../sql/SqlSource';
 import { MysqlConnection } from './MysqlConnection';
 import { readMysqlTables } from './readMysqlTables';
 
@@ -16,9 +16,9 @@ function convertToText(reference: Sql, column: SqlColumn): Sql {
   return sql`convert(${value} using utf8mb4)`;
 }
 
-export async function openMysqlSource(url: string): Promise<Source> {
+export function openMysqlSource(url: string): Source {
   checkServerUrl(url);
-  return openSqlSource({
+  const dialect: SqlDialect = {
     compiler: new MysqlQueryCompiler(),
     connectionLimits: { read: 8, filter: 4, search: 6, write: 16 },
     openConnection: () => MysqlConnection.open(url),
@@ -35,5 +35,6 @@ export async function openMysqlSource(url: string): Promise<Source> {
       matchPattern: (text, pattern) => sql`${text} collate utf8mb4_bin regexp ${pattern}`,
     },
     digestBlob: (reference) => sql`left(sha2(${reference}, 256), 32)`,
-  });
+  };
+  return new SqlSource(() => Promise.resolve(dialect));
 }

@@ -69,6 +69,7 @@ export async function readMysqlTables(connection: SqlConnection): Promise<SqlTab
     const columns = (columnsByTable.get(name) ?? []).map((row) => {
       const attributes = {
         name: row.name,
+        nativeType: row.type,
         isNullable: row.isNullable === '1',
         hasDefault: row.hasDefault === '1' || row.isGenerated === '1',
         isGenerated: row.isGenerated === '1',

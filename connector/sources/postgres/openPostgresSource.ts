@@ -5,8 +5,8 @@ import type { Source } from '../Source';
 import { checkServerUrl } from '../sql/checkServerUrl';
 import { createSearchPattern } from '../sql/createSearchPattern';
 import { referenceColumn, selectColumn } from '../sql/fragments';
-import type { Sql, SqlColumn, SqlTable } from '../sql/SqlDialect';
-import { openSqlSource } from '../sql/SqlSource';
+import type { Sql, SqlColumn, SqlDialect, SqlTable } from '../sql/SqlDialect';
+import { SqlSource } from '../sql/SqlSource';
 import { PostgresConnection } from './PostgresConnection';
 import { readPostgresTables } from './readPostgresTables';
 
@@ -32,10 +32,10 @@ function isStorable(text: string, serverEncoding: string): boolean {
   return iconv.decode(iconv.encode(text, serverEncoding), serverEncoding) === text;
 }
 
-export async function openPostgresSource(url: string): Promise<Source> {
+export function openPostgresSource(url: string): Source {
   checkServerUrl(url);
   let serverEncoding = '';
-  return openSqlSource({
+  const dialect: SqlDialect = {
     compiler: new PostgresQueryCompiler(),
     connectionLimits: { read: 8, filter: 4, search: 6, write: 16 },
     async openConnection() {
@@ -59,5 +59,6 @@ export async function openPostgresSource(url: string): Promise<Source> {
     hashColumns,
     digestBlob: (reference) => sql`md5(${reference})`,
     transactionIds: { expression: 'txid_current()', statusQuery: 'select txid_status($1)' },
-  });
+  };
+  return new SqlSource(() => Promise.resolve(dialect));
 }

@@ -19,7 +19,7 @@ const UUID_PATTERN = /^\{?(?:[\da-f]{4}-?){8}\}?$/i;
 
 const timestampCodec: ColumnCodec = { ...textCodec, decode: decodeDatetime };
 
-const instantCodec: ColumnCodec = {
+export const instantCodec: ColumnCodec = {
   ...textCodec,
   decode: (storedValue) =>
     decodeDatetime(

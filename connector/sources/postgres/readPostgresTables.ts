@@ -108,6 +108,7 @@ export async function readPostgresTables(connection: SqlConnection): Promise<Sql
     const columns = (columnsByTable.get(id) ?? []).map((row) => {
       const attributes = {
         name: row.name,
+        nativeType: `${row.typeName} ${row.typeModifier}`,
         isNullable: row.isRequired !== 't',
         hasDefault: row.hasDefault === 't',
         isGenerated: row.isGenerated === 't',

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { LRUCache } from 'lru-cache';
 
 import type { RowSelection, TableSchema } from '../Source';
 import { SourceError } from '../SourceError';
 import type { CompiledStatement } from './compileStatement';
+import { computeDigest } from './computeDigest';
 import type { SqlValue } from './SqlConnection';
 import type { SqlColumn, SqlDialect, SqlTable } from './SqlDialect';
 
@@ -43,14 +42,18 @@ export function findColumn(table: SqlTable, name: string): SqlColumn {
 export class Catalog {
   /** A row's blob digests, by its table, key and `rowIdentity`. */
   readonly blobDigests = new LRUCache<string, SqlValue[]>({ max: MAX_CACHED_DIGEST_ROWS });
-  private readonly id = randomUUID();
+  /** Equal for equal schemas. */
+  readonly id: string;
   private readonly tableByName: Map<string, SqlTable>;
   private readonly resolvedSelections = new WeakMap<RowSelection, ResolvedSelection>();
 
   constructor(
-    private readonly dialect: SqlDialect,
+    readonly dialect: SqlDialect,
     tables: SqlTable[],
   ) {
+    this.id = computeDigest(
+      JSON.stringify(tables, (_, value: unknown) => (value instanceof Map ? [...value] : value)),
+    );
     this.tableByName = new Map(tables.map((table) => [table.name, table]));
   }
 

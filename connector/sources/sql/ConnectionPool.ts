@@ -16,7 +16,7 @@ export class ConnectionPool {
     IDLE_TIMEOUT_MS / 2,
   ).unref();
 
-  constructor(private readonly dialect: SqlDialect) {
+  constructor(readonly dialect: SqlDialect) {
     const { read, filter, search, write } = dialect.connectionLimits;
     this.limiters = {
       read: pLimit(read),

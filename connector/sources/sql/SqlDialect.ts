@@ -22,6 +22,8 @@ export interface ColumnCodec {
 
 export interface SqlColumn {
   schema: ColumnSchema;
+  /** Differs whenever `codec` does. */
+  nativeType: string;
   codec: ColumnCodec;
   /** Columns of different families are compared as text. */
   typeFamily?: string;
@@ -31,7 +33,7 @@ export interface SqlColumn {
 }
 
 /** The part of a column that follows from its declared type. */
-export type ColumnType = Pick<SqlColumn, 'codec' | 'typeFamily'> &
+export type ColumnType = Pick<SqlColumn, 'codec' | 'typeFamily' | 'parameterType'> &
   Pick<ColumnSchema, 'dataType' | 'maxLength' | 'scale' | 'hasOffset' | 'options'>;
 
 export interface SqlTable extends Omit<TableSchema, 'columns'> {

@@ -40,14 +40,14 @@ function getLane({ search, filter }: RowQuery): Lane {
   return filter ? 'filter' : 'read';
 }
 
-/** A Source on any SQL engine. */
-class SqlSource implements Source {
-  private readonly pool: ConnectionPool;
+/** A Source on any SQL engine. It connects on first use, and again after an outage. */
+export class SqlSource implements Source {
+  private pendingPool?: Promise<ConnectionPool>;
+  private pendingCatalog?: Promise<Catalog>;
   private catalog?: Catalog;
 
-  constructor(private readonly dialect: SqlDialect) {
-    this.pool = new ConnectionPool(dialect);
-  }
+  /** `loadDialect` may need the database, and is called again after it rejects. */
+  constructor(private readonly loadDialect: () => Promise<SqlDialect>) {}
 
   async listTables(): Promise<TableSchema[]> {
     return (await this.loadCatalog()).listTables();
@@ -101,8 +101,8 @@ class SqlSource implements Source {
     const catalog = this.catalog ?? (await this.loadCatalog());
     let transaction: SqlTransaction | undefined;
     try {
-      return await this.pool.withConnection('write', async (connection) => {
-        transaction = new SqlTransaction(this.dialect, catalog, connection);
+      return await this.withConnection('write', async (connection) => {
+        transaction = new SqlTransaction(catalog, connection);
         return transaction.run(work);
       });
     } catch (error) {
@@ -111,10 +111,10 @@ class SqlSource implements Source {
   }
 
   async getTransactionOutcome(transactionId: string): Promise<TransactionOutcome> {
-    const sql = this.dialect.transactionIds?.statusQuery;
+    const sql = (await this.getPool()).dialect.transactionIds?.statusQuery;
     if (sql === undefined) return 'unknown';
     try {
-      const { rows } = await this.pool.withConnection('read', (connection) =>
+      const { rows } = await this.withConnection('read', (connection) =>
         enforceTimeout(connection, connection.execute({ sql }, [transactionId])),
       );
       return OUTCOME_BY_STATUS[String(rows[0]?.[0])] ?? 'unknown';
@@ -125,19 +125,43 @@ class SqlSource implements Source {
     }
   }
 
-  close(): Promise<void> {
-    return this.pool.close();
+  async close(): Promise<void> {
+    const pool = await this.pendingPool?.catch(() => undefined);
+    await pool?.close();
   }
 
-  async checkConnection(): Promise<void> {
-    await this.pool.withConnection('read', () => Promise.resolve());
-  }
-
-  private async loadCatalog(): Promise<Catalog> {
-    const tables = await this.pool.withConnection('read', (connection) =>
-      enforceTimeout(connection, this.dialect.readTables(connection), INSPECTION_TIMEOUT_MS),
+  private getPool(): Promise<ConnectionPool> {
+    this.pendingPool ??= this.loadDialect().then(
+      (dialect) => new ConnectionPool(dialect),
+      (error: unknown) => {
+        this.pendingPool = undefined;
+        throw error;
+      },
     );
-    this.catalog = new Catalog(this.dialect, tables);
+    return this.pendingPool;
+  }
+
+  private async withConnection<Result>(
+    lane: Lane,
+    work: (connection: SqlConnection) => Promise<Result>,
+  ): Promise<Result> {
+    return (await this.getPool()).withConnection(lane, work);
+  }
+
+  /** Concurrent callers share one reading. */
+  private loadCatalog(): Promise<Catalog> {
+    this.pendingCatalog ??= this.readCatalog().finally(() => (this.pendingCatalog = undefined));
+    return this.pendingCatalog;
+  }
+
+  /** Keeps the current catalog, and so its caches, while the schema is unchanged. */
+  private async readCatalog(): Promise<Catalog> {
+    const { dialect } = await this.getPool();
+    const tables = await this.withConnection('read', (connection) =>
+      enforceTimeout(connection, dialect.readTables(connection), INSPECTION_TIMEOUT_MS),
+    );
+    const catalog = new Catalog(dialect, tables);
+    if (this.catalog?.id !== catalog.id) this.catalog = catalog;
     return this.catalog;
   }
 
@@ -147,7 +171,7 @@ class SqlSource implements Source {
     work: (connection: SqlConnection, catalog: Catalog) => Promise<Result>,
   ): Promise<Result> {
     const runWork = (catalog: Catalog) =>
-      this.pool.withConnection(lane, (connection) => work(connection, catalog));
+      this.withConnection(lane, (connection) => work(connection, catalog));
     try {
       return await runWork(this.catalog ?? (await this.loadCatalog()));
     } catch (error) {
@@ -172,16 +196,4 @@ class SqlSource implements Source {
     const { table } = catalog.resolveSelection(step.selection);
     return explainWriteFailure(this, table, step, error.failure);
   }
-}
-
-/** Rejects if the database cannot be reached. */
-export async function openSqlSource(dialect: SqlDialect): Promise<Source> {
-  const source = new SqlSource(dialect);
-  try {
-    await source.checkConnection();
-  } catch (error) {
-    await source.close();
-    throw error;
-  }
-  return source;
 }

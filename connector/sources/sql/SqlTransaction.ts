@@ -8,6 +8,7 @@ import type {
 } from '../Source';
 import { SourceError } from '../SourceError';
 import { type Catalog, findColumn, type ResolvedSelection } from './Catalog';
+import { checkStoredText } from './checkStoredText';
 import { decodeText } from './codecs';
 import { type Bindings, type CompiledStatement, executeStatement } from './compileStatement';
 import { createSourceError } from './DriverError';
@@ -16,7 +17,6 @@ import { enforceTimeout } from './enforceTimeout';
 import { compileRowSelect } from './readStatements';
 import { decodeKey, decodeRow } from './rowLayout';
 import type { SqlConnection, SqlResult, SqlValue } from './SqlConnection';
-import type { SqlDialect } from './SqlDialect';
 import {
   compileDelete,
   compileLockingUpdate,
@@ -42,7 +42,6 @@ export class SqlTransaction implements SourceTransaction {
   private transactionId: string | null = null;
 
   constructor(
-    private readonly dialect: SqlDialect,
     private readonly catalog: Catalog,
     private readonly connection: SqlConnection,
   ) {}
@@ -66,13 +65,34 @@ export class SqlTransaction implements SourceTransaction {
   async lockRows(rowSelection: RowSelection, query: RowQuery): Promise<SourceRow[]> {
     const selection = this.beginStep({ operation: 'lock', selection: rowSelection, values: {} });
     const lockingUpdate =
-      this.dialect.lockSyntax === 'update' && compileLockingUpdate(selection, query);
+      this.catalog.dialect.lockSyntax === 'update' && compileLockingUpdate(selection, query);
     const bindings = lockingUpdate && encodeQuery(selection, query);
     if (lockingUpdate && bindings) await this.execute(lockingUpdate, bindings);
     return this.selectRows(selection, query);
   }
 
-  async insertRow(rowSelection: RowSelection, values: WriteValues): Promise<SourceRow> {
+  async insertRow(selection: RowSelection, values: WriteValues): Promise<SourceRow> {
+    return checkStoredText(values, await this.writeNewRow(selection, values));
+  }
+
+  async updateRow(selection: RowSelection, key: RowKey, values: WriteValues): Promise<SourceRow> {
+    return checkStoredText(values, await this.writeChangedRow(selection, key, values));
+  }
+
+  async deleteRow(rowSelection: RowSelection, key: RowKey): Promise<void> {
+    const selection = this.beginStep({ operation: 'delete', selection: rowSelection, values: {} });
+    await this.writeOneRow(selection, key, (encodedKey) =>
+      this.execute(compileDelete(selection), { key: encodedKey }),
+    );
+  }
+
+  async getTransactionId(): Promise<string | null> {
+    const { transactionIds } = this.catalog.dialect;
+    if (!transactionIds || this.transactionId !== null) return this.transactionId;
+    return this.selectScalar(`select ${transactionIds.expression}`);
+  }
+
+  private async writeNewRow(rowSelection: RowSelection, values: WriteValues): Promise<SourceRow> {
     const selection = this.beginStep({ operation: 'insert', selection: rowSelection, values });
     const suppliedEntries = Object.entries(values).filter(
       ([name, value]) => value !== null || !findColumn(selection.table, name).schema.isGenerated,
@@ -83,7 +103,7 @@ export class SqlTransaction implements SourceTransaction {
     return this.readOneRow(selection, await this.getInsertedKey(selection, values, rows));
   }
 
-  async updateRow(
+  private async writeChangedRow(
     rowSelection: RowSelection,
     key: RowKey,
     values: WriteValues,
@@ -98,19 +118,6 @@ export class SqlTransaction implements SourceTransaction {
       return this.getReturnedRow(selection, 'update', rows);
     const newKey = rowSelection.keyColumns.map((name, index) => String(values[name] ?? key[index]));
     return this.readOneRow(selection, newKey);
-  }
-
-  async deleteRow(rowSelection: RowSelection, key: RowKey): Promise<void> {
-    const selection = this.beginStep({ operation: 'delete', selection: rowSelection, values: {} });
-    await this.writeOneRow(selection, key, (encodedKey) =>
-      this.execute(compileDelete(selection), { key: encodedKey }),
-    );
-  }
-
-  async getTransactionId(): Promise<string | null> {
-    const { transactionIds } = this.dialect;
-    if (!transactionIds || this.transactionId !== null) return this.transactionId;
-    return this.selectScalar(`select ${transactionIds.expression}`);
   }
 
   private beginStep(step: TransactionStep): ResolvedSelection {
@@ -150,9 +157,9 @@ export class SqlTransaction implements SourceTransaction {
   ): Promise<SqlResult> {
     const encodedKey = encodeKey(selection, key);
     if (!encodedKey) throw createRowCountError(selection, 0);
-    if (!this.dialect.hasExactRowCount) await this.readOneRow(selection, key);
+    if (!this.catalog.dialect.hasExactRowCount) await this.readOneRow(selection, key);
     const result = await write(encodedKey);
-    if (this.dialect.hasExactRowCount && result.affectedRowCount !== 1) {
+    if (this.catalog.dialect.hasExactRowCount && result.affectedRowCount !== 1) {
       throw createRowCountError(selection, result.affectedRowCount);
     }
     return result;
@@ -180,7 +187,7 @@ export class SqlTransaction implements SourceTransaction {
     [resultRow]: SqlValue[][],
   ): Promise<SourceRow> {
     if (!resultRow) throw createRowCountError(selection, 0);
-    if (this.dialect.transactionIds) this.transactionId = String(resultRow.at(-1));
+    if (this.catalog.dialect.transactionIds) this.transactionId = String(resultRow.at(-1));
     const nullColumn = selection.keyColumns.find((_, index) => resultRow[index] === null);
     if (nullColumn) throw createMissingKeyError(nullColumn.schema.name);
     if (getReturningMode(selection, operation) === 'row') return decodeRow(selection, resultRow);
@@ -192,7 +199,7 @@ export class SqlTransaction implements SourceTransaction {
     values: WriteValues,
     insertResultRows: SqlValue[][],
   ): Promise<RowKey> {
-    const { identityQuery } = this.dialect;
+    const { identityQuery } = this.catalog.dialect;
     const key: RowKey = [];
     for (const { schema } of selection.keyColumns) {
       let part: unknown = values[schema.name] ?? null;

@@ -1,4 +1,4 @@
-import { parseNumberText } from '@rowpad/protocol/values/number';
+import { getScale, parseNumberText } from '@rowpad/protocol/values/number';
 import { formatDatetime, parseDatetime } from '@rowpad/protocol/values/temporal';
 import { Decimal } from 'decimal.js';
 
@@ -18,6 +18,12 @@ export function decodeNumber(storedValue: StoredValue): string {
   return /^-?\d+(?:\.\d+)?$/.test(text) ? text : (parseNumberText(text) ?? text);
 }
 
+/** Appends zeros to a canonical number. Other text is unchanged. */
+export function padToScale(text: string, scale: number): string {
+  const isShort = /^-?\d+(?:\.\d+)?$/.test(text) && getScale(text) < scale;
+  return isShort ? new Decimal(text).toFixed(scale) : text;
+}
+
 /** Text that is not a calendar date and time, such as `infinity`, is unchanged. */
 export function decodeDatetime(storedValue: StoredValue): string {
   const text = decodeText(storedValue);
@@ -35,6 +41,9 @@ export const textCodec: ColumnCodec = {
   decode: decodeText,
   encode: (text) => (text.includes('\0') ? undefined : text),
 };
+
+/** A binary column of at most this length holds an identifier or a hash, never an image. */
+export const MAX_HEX_BYTES = 255;
 
 export const hexCodec: ColumnCodec = {
   decode: decodeText,

@@ -52,9 +52,12 @@ export function assembleForeignKeys(parts: ForeignKeyPart[] = []): ForeignKey[] 
   }));
 }
 
+type ColumnAttributes = Pick<SqlColumn, 'nativeType'> &
+  Pick<ColumnSchema, 'name' | 'isNullable' | 'hasDefault' | 'isGenerated'>;
+
 export function createColumn(
-  attributes: Pick<ColumnSchema, 'name' | 'isNullable' | 'hasDefault' | 'isGenerated'>,
-  { codec, typeFamily, ...type }: ColumnType,
+  { nativeType, ...attributes }: ColumnAttributes,
+  { codec, typeFamily, parameterType, ...type }: ColumnType,
 ): SqlColumn {
-  return { schema: { ...attributes, ...type }, codec, typeFamily };
+  return { schema: { ...attributes, ...type }, nativeType, codec, typeFamily, parameterType };
 }

@@ -3,8 +3,8 @@ import { resolve } from 'node:path';
 import { sql, SqliteQueryCompiler } from 'kysely';
 
 import type { Source } from '../Source';
-import type { Sql, SqlColumn } from '../sql/SqlDialect';
-import { openSqlSource } from '../sql/SqlSource';
+import type { Sql, SqlColumn, SqlDialect } from '../sql/SqlDialect';
+import { SqlSource } from '../sql/SqlSource';
 import { WorkerConnection } from '../workers/WorkerConnection';
 import { readSqliteTables } from './readSqliteTables';
 
@@ -14,10 +14,10 @@ function convertToText(reference: Sql, { schema }: SqlColumn): Sql {
   return sql`iif(typeof(${reference}) in ('integer', 'real'), ${paddedNumber}, ${reference})`;
 }
 
-export function openSqliteSource(path: string): Promise<Source> {
+export function openSqliteSource(path: string): Source {
   const workerUrl = new URL('./sqlite.worker.ts', import.meta.url);
   const absolutePath = resolve(path);
-  return openSqlSource({
+  const dialect: SqlDialect = {
     compiler: new SqliteQueryCompiler(),
     connectionLimits: { read: 2, filter: 1, search: 2, write: 1 },
     openConnection: () => WorkerConnection.open(workerUrl, absolutePath),
@@ -28,5 +28,6 @@ export function openSqliteSource(path: string): Promise<Source> {
     hasExactRowCount: true,
     defaultValuesClause: sql`default values`,
     convertToText,
-  });
+  };
+  return new SqlSource(() => Promise.resolve(dialect));
 }

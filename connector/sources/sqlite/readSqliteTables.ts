@@ -26,8 +26,8 @@ const TABLES_QUERY = `
 /** A primary key without an index of its own is the rowid. `hidden` is 2 or 3 when computed. */
 const COLUMNS_QUERY = `
   select name, type, "notnull", dflt_value is not null, pk,
-    hidden > 1 or (pk and not exists (select 1 from pragma_index_list(arg) where origin = 'pk'))
-  from pragma_table_xinfo(?) where hidden <> 1 order by cid`;
+    hidden > 1 or (pk and not exists (select 1 from pragma_index_list(info.arg) where origin = 'pk'))
+  from pragma_table_xinfo(?) info where hidden <> 1 order by cid`;
 
 /** A constraint may spell names in another case, and omit the columns of a primary key. */
 const FOREIGN_KEYS_QUERY = `
@@ -81,6 +81,7 @@ async function readTable(
     const columnType = getSqliteColumnType(row.type, sample, keyNames.includes(row.name));
     const attributes = {
       name: row.name,
+      nativeType: `${row.type} ${columnType.dataType.startsWith('date') ? sample : ''}`,
       isNullable: row.isRequired === '0' && row.keyOrdinal === '0',
       hasDefault: row.hasDefault === '1' || row.isGenerated === '1',
       isGenerated: row.isGenerated === '1',

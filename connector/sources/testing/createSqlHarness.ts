@@ -1,8 +1,8 @@
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { afterAll, beforeAll } from 'vitest';
 
 import { openSource } from '../openSource';
 import type { Source } from '../Source';
-import { createTableClient } from './contractSupport';
+import type { TestDriver } from './describeEachDriver';
 import type {
   Capability,
   FixtureColumn,
@@ -26,7 +26,7 @@ const TYPES_BY_ENGINE = {
   postgres: { ...COMMON_TYPES, datetime: 'timestamp', blob: 'bytea', autoIncrement: 'serial' },
   mysql: { ...COMMON_TYPES, blob: 'longblob', autoIncrement: 'integer auto_increment' },
 };
-export const SQL_CAPABILITIES: Capability[] = [
+const SQL_CAPABILITIES: Capability[] = [
   'multipleTables',
   'constraints',
   'blobs',
@@ -71,13 +71,7 @@ function buildTableScript(engine: Engine, { name, columns, key, rows }: FixtureT
 }
 
 /** Call it in a suite. Its tests share one database, because creating one is slow. */
-export function createSqlHarness(
-  engine: Engine,
-  {
-    getSourceText = (database: TestDatabase) => database.sourceText,
-    capabilities = SQL_CAPABILITIES,
-  } = {},
-): SourceHarness {
+export function createSqlHarness({ engine, getSourceText }: TestDriver): SourceHarness {
   let database: TestDatabase;
   let source: Source;
   let otherSource: Source | undefined;
@@ -97,7 +91,7 @@ export function createSqlHarness(
     }
   }
   return {
-    capabilities,
+    capabilities: SQL_CAPABILITIES,
     async createFixture(tables) {
       await dropTables();
       tableNames = tables.map((table) => table.name);
@@ -110,24 +104,4 @@ export function createSqlHarness(
       return { source, openOtherSource, dispose: dropTables };
     },
   };
-}
-
-/** Opens a source on `database` after running `script`. Both end with the test. */
-export async function openScriptedSource(
-  database: TestDatabase,
-  script: string,
-  sourceText = database.sourceText,
-) {
-  onTestFinished(() => database.drop());
-  if (script) await database.execute(script);
-  const source = await openSource(sourceText);
-  onTestFinished(() => source.close());
-  const tables = await source.listTables();
-  const getTable = (name: string) => tables.find((table) => table.name === name);
-  /** A client that selects every column. */
-  function getClient(name: string, keyColumns = getTable(name).primaryKey) {
-    const columns = getTable(name).columns.map((column) => column.name);
-    return createTableClient(source, name, keyColumns, columns);
-  }
-  return { database, source, tables, getTable, getClient };
 }

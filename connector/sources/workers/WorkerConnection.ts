@@ -1,6 +1,7 @@
 import type { Worker } from 'node:worker_threads';
 
 import { createUnavailableError, DriverError } from '../sql/DriverError';
+import { enforceTimeout } from '../sql/enforceTimeout';
 import type {
   ExecuteOptions,
   SqlConnection,
@@ -26,7 +27,7 @@ export class WorkerConnection implements SqlConnection {
   static async open(workerUrl: URL, address: string): Promise<WorkerConnection> {
     const connection = new WorkerConnection(startWorker(workerUrl));
     try {
-      await connection.sendRequest({ type: 'open', address });
+      await enforceTimeout(connection, connection.sendRequest({ type: 'open', address }));
     } catch (error) {
       await connection.close();
       throw error;

@@ -55,6 +55,11 @@ export function describeConstraintContract({ openTables }: ContractContext): voi
     expect((await source.listTables())[0].primaryKey).toEqual(['line_id', 'order_id']);
   });
 
+  it('does not report the columns of a composite key as generated', async () => {
+    const [table] = await (await openTables(orderLinesTable)).source.listTables();
+    expect(table.columns.filter((column) => column.isGenerated)).toEqual([]);
+  });
+
   it('returns the key that an auto-increment column assigns', async () => {
     const row = await (await openAssets()).insertRow({ id: null, code: 'B-7' });
     expect(row).toMatchObject({ key: ['2'], values: { id: '2', code: 'B-7' } });

@@ -1,0 +1,88 @@
+import { DefaultQueryCompiler } from 'kysely';
+
+import type { Source } from '../Source';
+import { SourceError } from '../SourceError';
+import { enforceTimeout } from '../sql/enforceTimeout';
+import { selectColumn } from '../sql/fragments';
+import type { SqlConnection } from '../sql/SqlConnection';
+import type { SqlDialect } from '../sql/SqlDialect';
+import { SqlSource } from '../sql/SqlSource';
+import { WorkerConnection } from '../workers/WorkerConnection';
+import { identifyDbms } from './identifyDbms';
+import { ODBC_PROFILES } from './odbcProfiles';
+import { parseConnectionString } from './parseConnectionString';
+import { readOdbcTables } from './readOdbcTables';
+
+class OdbcQueryCompiler extends DefaultQueryCompiler {
+  constructor(private readonly quote: string) {
+    super();
+  }
+
+  protected override getCurrentParameterPlaceholder(): string {
+    return '?';
+  }
+
+  protected override getLeftIdentifierWrapper(): string {
+    return this.quote;
+  }
+
+  protected override getRightIdentifierWrapper(): string {
+    return this.quote;
+  }
+}
+
+/** A driver's login error may quote the connection string. */
+function removePasswords(error: unknown, connectionString: string): unknown {
+  if (!(error instanceof SourceError)) return error;
+  const message = parseConnectionString(connectionString)
+    .filter(({ name, value }) => /^(?:pwd|password)$/i.test(name) && value !== '')
+    .reduce((text, { value }) => text.replaceAll(value, '…'), error.message);
+  return new SourceError(error.code, message.replace(/\s+/g, ' ').trim());
+}
+
+async function connect(
+  connectionString: string,
+  setupStatements: string[],
+): Promise<SqlConnection> {
+  const workerUrl = new URL('./odbc.worker.ts', import.meta.url);
+  let connection: SqlConnection | undefined;
+  try {
+    connection = await WorkerConnection.open(workerUrl, connectionString);
+    for (const sql of setupStatements)
+      await enforceTimeout(connection, connection.execute({ sql }));
+    return connection;
+  } catch (error) {
+    await connection?.close();
+    throw removePasswords(error, connectionString);
+  }
+}
+
+export function createOdbcDialect(
+  connectionString: string,
+  dbmsName: string,
+  quote: string,
+): SqlDialect {
+  const profile = ODBC_PROFILES[identifyDbms(dbmsName)];
+  const quoteName = (name: string) => quote + name.replaceAll(quote, quote + quote) + quote;
+  return {
+    ...profile.dialect,
+    compiler: new OdbcQueryCompiler(quote),
+    openConnection: () => connect(connectionString, profile.setupStatements),
+    readTables: (connection) => readOdbcTables(connection, profile, quoteName),
+    hasExactRowCount: false,
+    convertToText: selectColumn,
+  };
+}
+
+async function loadDialect(connectionString: string): Promise<SqlDialect> {
+  const connection = await connect(connectionString, []);
+  const { rows } = await connection
+    .execute({ sql: 'info', isCatalogCall: true })
+    .finally(() => connection.close());
+  const [dbmsName = '', quote = ''] = rows[0]?.map(String) ?? [];
+  return createOdbcDialect(connectionString, dbmsName, quote.trim() || '"');
+}
+
+export function openOdbcSource(connectionString: string): Source {
+  return new SqlSource(() => loadDialect(connectionString));
+}
