@@ -11,7 +11,7 @@ import { convertValue, createColumnSchema, getBlobBytes } from './accessColumns'
 import { readForeignKeys } from './readForeignKeys';
 
 const MAX_ACCESS_BYTES = 500 * 2 ** 20;
-const ROW_BATCH_SIZE = 2_000;
+const ROW_BATCH_SIZE = 5_000;
 
 type AccessRow = Record<string, Value>;
 

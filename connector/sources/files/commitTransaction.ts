@@ -1,11 +1,17 @@
 import { SourceError } from '../SourceError';
-import type { FileDocument, FileTable } from './FileDocument';
+import type { FileDocument, FileRow, FileTable } from './FileDocument';
 import { FileContentError } from './fileErrors';
 import type { FileSnapshot, FileStore } from './FileStore';
 import type { FileTransaction } from './FileTransaction';
-import { forEachYielding, mapYielding } from './forEachYielding';
-import { serializeRow } from './queryRows';
+import { forEachYielding } from './forEachYielding';
 import { assertFileIsWritable } from './replaceFile';
+
+function hasSameValues({ values, formulaIndexes }: FileRow, row: FileRow | undefined): boolean {
+  return (
+    values.length === row?.values.length &&
+    values.every((value, index) => value === row.values[index] || formulaIndexes?.includes(index))
+  );
+}
 
 /**
  * The layout of a table is inferred, so a write can change how other rows are read: a record named
@@ -17,11 +23,11 @@ async function assertReadsBack(stagedTable: FileTable, document: FileDocument): 
   if (!table || table.rows.length > stagedTable.rows.length) {
     throw new FileContentError(`the header or footer of table "${name}" would be misread`);
   }
-  const serializedRows = new Set(await mapYielding(table.rows, (row) => serializeRow(table, row)));
-  await forEachYielding(stagedTable.rows, (row) => {
-    if (serializedRows.has(serializeRow(stagedTable, row))) return;
+  const stagedRows = stagedTable.rows.toSorted((left, right) => left.rowNumber - right.rowNumber);
+  await forEachYielding(stagedRows.entries(), ([index, stagedRow]) => {
+    if (hasSameValues(stagedRow, table.rows[index])) return;
     throw new FileContentError(
-      `${table.rowNoun} ${row.rowNumber} of table "${name}" would not read back as the same record`,
+      `${table.rowNoun} ${stagedRow.rowNumber} of table "${name}" would not read back as the same record`,
     );
   });
 }

@@ -11,12 +11,12 @@ import { getColumn, getColumns, getTable } from './tableSchema';
 type TextReader = (row: FileRow) => string | undefined;
 
 /** Leaves out formula results, which change without an edit, and empty cells of new columns. */
-export function serializeRow({ schema }: FileTable, row: FileRow): string {
+function computeRowVersion({ schema }: FileTable, row: FileRow): string {
   const entries = schema.columns.flatMap(({ name }, index) => {
     const value = row.values[index] ?? null;
     return value === null || row.formulaIndexes?.includes(index) ? [] : [name, value];
   });
-  return JSON.stringify(entries);
+  return computeDigest(JSON.stringify(entries));
 }
 
 function createColumnReader(table: FileTable, columnName: string): TextReader {
@@ -46,14 +46,17 @@ export async function findRow(table: FileTable, keyColumns: string[], key: RowKe
   return rows[0];
 }
 
-async function getCandidateRows(table: FileTable, keyColumns: string[], query: RowQuery) {
+async function getCandidateRows(table: FileTable, selection: RowSelection, query: RowQuery) {
+  const { keyColumns, columns } = selection;
   if (query.key) {
     const row = await findRow(table, keyColumns, query.key);
     return row ? [row] : [];
   }
   const keyIndex = await getRowIndex(table, keyColumns);
-  // Pages in key order would skip rows whose key is empty or repeated.
-  const problem = keyIndex.describeProblem();
+  // Pages in key order would skip rows whose key is empty or repeated. That loses nothing if only
+  // the values of one column are listed, as for the options of a lookup.
+  const isValueList = !query.filter && new Set([...keyColumns, ...columns]).size === 1;
+  const problem = isValueList ? undefined : keyIndex.describeProblem();
   if (problem) throw new SourceError('source_unavailable', problem);
   return keyIndex.iterateRows(query.after, query.isDescending ?? false);
 }
@@ -96,7 +99,7 @@ export async function queryRows(
 
   const rows: FileRow[] = [];
   await forEachYielding(
-    await getCandidateRows(table, selection.keyColumns, query),
+    await getCandidateRows(table, selection, query),
     (row) => {
       if (rows.length >= query.limit) return 'stop';
       if (matchesFilter(row) && matchesSearch(row)) rows.push(row);
@@ -113,6 +116,6 @@ export async function queryRows(
         return text === undefined ? [] : [[name, text] as const];
       }),
     ),
-    rowVersion: computeDigest(serializeRow(table, row)),
+    rowVersion: computeRowVersion(table, row),
   }));
 }

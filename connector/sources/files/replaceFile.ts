@@ -19,16 +19,19 @@ export async function assertFileIsWritable(path: string): Promise<void> {
   await (await open(filePath, 'r+')).close();
 }
 
+/** Network shares and FAT volumes lack owners, modes or directory flushes. */
+function ignoreUnsupported(error: unknown): void {
+  if (!['EPERM', 'EINVAL', 'ENOTSUP'].some((code) => hasErrorCode(error, code))) throw error;
+}
+
 async function writeReplacement(path: string, bytes: Uint8Array, originalPath: string) {
   const { mode, uid, gid } = await stat(originalPath);
   const handle = await open(path, 'wx', mode);
   try {
     await handle.writeFile(bytes);
     // Only root may give a file to another user. Any member may keep its group.
-    await handle.chown(process.getuid?.() === 0 ? uid : -1, gid).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'EPERM')) throw error;
-    });
-    await handle.chmod(mode);
+    await handle.chown(process.getuid?.() === 0 ? uid : -1, gid).catch(ignoreUnsupported);
+    await handle.chmod(mode).catch(ignoreUnsupported);
     await handle.sync();
   } finally {
     await handle.close();
@@ -39,7 +42,10 @@ async function syncDirectory(path: string): Promise<void> {
   // Windows cannot flush a directory.
   if (process.platform === 'win32') return;
   const handle = await open(path, 'r');
-  await handle.sync().finally(() => handle.close());
+  await handle
+    .sync()
+    .catch(ignoreUnsupported)
+    .finally(() => handle.close());
 }
 
 /** Replaces a file atomically. `checkOriginal` runs last before the rename and may prevent it. */

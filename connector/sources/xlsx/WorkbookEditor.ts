@@ -37,7 +37,6 @@ export class WorkbookEditor {
   readonly #parts: Parts;
   readonly #editedSheets = new Map<Sheet, SheetXml>();
   #hasRemovedFormula = false;
-  #needsCalculation = false;
 
   private constructor(workbook: Workbook, parts: Parts, dependencies: FormulaDependencies) {
     this.#workbook = workbook;
@@ -64,11 +63,6 @@ export class WorkbookEditor {
 
   /** Removes the stored results of the formulas that depend on `cells`. */
   async invalidateDependents(changedSheet: Sheet, cells: CellAddress[]): Promise<void> {
-    // INDIRECT, OFFSET and calculated columns of new rows are not tracked, so Excel recalculates all.
-    this.#needsCalculation = this.#workbook.sheets.some(
-      ({ formulas, tableObjects }) =>
-        formulas.length > 0 || tableObjects.some(({ columns }) => columns.some((c) => c.formula)),
-    );
     const staleNodes = await this.dependencies.takeStaleFormulas(changedSheet, cells);
     for (const sheet of new Set(staleNodes.map((node) => node.sheet))) {
       const sheetXml = await this.getSheetXml(sheet);
@@ -99,7 +93,10 @@ export class WorkbookEditor {
     for (const [sheet, sheetXml] of this.#editedSheets) {
       this.#parts[sheet.path] = Buffer.from(sheetXml.serialize());
     }
-    if (this.#needsCalculation) this.editPart(this.#workbook.path, requestCalculationOnLoad);
+    // References that a formula computes, as INDIRECT does, are not tracked.
+    if (this.#workbook.sheets.some(({ formulas }) => formulas.length > 0)) {
+      this.editPart(this.#workbook.path, requestCalculationOnLoad);
+    }
     if (this.#hasRemovedFormula) this.#removeCalculationChain();
     return packParts(this.#parts);
   }

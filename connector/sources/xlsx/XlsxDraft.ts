@@ -1,8 +1,8 @@
 import { SourceError } from '../SourceError';
 import type { FileDraft, FileRow, FileTable, ValuesByIndex } from '../files/FileDocument';
-import type { Cell } from '../files/grid/Grid';
 import { decodeRow, encodeValues } from '../files/grid/GridTable';
-import { type CellAddress, containsCell } from './cellRange';
+import { assertCellIsWritable, assertRowIsSeparable } from './cellGuards';
+import type { CellAddress } from './cellRange';
 import { formatCellContent } from './cellValue';
 import { applyStyle, replaceContent } from './cellXml';
 import { findFreeRow } from './findFreeRow';
@@ -13,31 +13,6 @@ import { describeCell, type SheetTable } from './readSheetTables';
 import type { Workbook } from './readWorkbook';
 import { extendReferences } from './SheetXml';
 import type { WorkbookEditor } from './WorkbookEditor';
-
-const MAX_CELL_TEXT_LENGTH = 32_767;
-
-function assertCellIsWritable(
-  { sheet, columns }: SheetTable,
-  row: SheetRow,
-  position: number,
-  cell: Cell,
-) {
-  const address = { rowNumber: row.rowNumber, position };
-  const options = { column: columns.find((column) => column.position === position)?.format.name };
-  const cellName = describeCell(sheet, address);
-  const isInArray = sheet.arrayRanges.some((range) => containsCell(range, address));
-  if (isInArray || row.formulaPositions?.includes(position)) {
-    throw new SourceError('read_only', `The value in ${cellName} comes from a formula`, options);
-  }
-  const mergedRange = sheet.mergedRanges.find((range) => containsCell(range, address));
-  if (mergedRange && (mergedRange.top !== row.rowNumber || mergedRange.left !== position)) {
-    throw new SourceError('read_only', `Another cell is merged over ${cellName}`, options);
-  }
-  if (typeof cell === 'string' && cell.length > MAX_CELL_TEXT_LENGTH) {
-    const message = `A cell holds ${MAX_CELL_TEXT_LENGTH} characters, received ${cell.length}`;
-    throw new SourceError('value_too_long', message, options);
-  }
-}
 
 function listCells({ columns }: SheetTable, rowNumber: number): CellAddress[] {
   return columns.map(({ position }) => ({ rowNumber, position }));
@@ -78,20 +53,7 @@ export class XlsxDraft implements FileDraft {
     const sheetTable = this.#getSheetTable(table);
     const { sheet } = sheetTable;
     const cells = listCells(sheetTable, rowNumber);
-    const spanningRanges = [
-      ...sheet.mergedRanges.filter(({ top, bottom }) => top === rowNumber && bottom > top),
-      ...sheet.arrayRanges,
-    ];
-    const sharedCell = cells.find((cell) =>
-      spanningRanges.some((range) => containsCell(range, cell)),
-    );
-    if (sharedCell) {
-      const cellName = describeCell(sheet, sharedCell);
-      throw new SourceError(
-        'source_refused',
-        `The row shares ${cellName} with other rows, through a merge or an array formula`,
-      );
-    }
+    assertRowIsSeparable(sheetTable, cells);
     const [left, right] = [cells[0]?.position ?? 0, cells.at(-1)?.position ?? 0];
     const range = { sheet, top: rowNumber, bottom: rowNumber, left, right };
     const reader = this.#editor.dependencies.findDirectReader(range);

@@ -44,11 +44,13 @@ export function findReferences(formula: string): FormulaReference[] {
 /** Whether `formula` is one aggregate over cells above it in its own column. */
 export function isColumnAggregate(formula: string, rowNumber: number, position: number): boolean {
   if (!AGGREGATE_PATTERN.test(formula)) return false;
-  return findReferences(formula).some((reference) => {
-    if (!('range' in reference) || reference.sheetName !== undefined) return false;
-    const { left, right, top, bottom } = reference.range;
-    return left === position && right === position && top <= bottom && bottom < rowNumber;
-  });
+  const references = findReferences(formula).filter((reference) => 'range' in reference);
+  const isAbove = ({ sheetName, range }: (typeof references)[number]) =>
+    sheetName === undefined &&
+    range.left === position &&
+    range.right === position &&
+    range.bottom < rowNumber;
+  return references.length > 0 && references.every(isAbove);
 }
 
 /** References wrap around the edges of the sheet, as they do in Excel's shared formulas. */

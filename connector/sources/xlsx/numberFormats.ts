@@ -2,16 +2,18 @@ import { listElements } from './xml';
 
 /** What a cell style makes of a number. `digits` pads an integer with zeros, as for postal codes. */
 export type NumberStyle =
-  | { kind: 'general' | 'number' | 'date' | 'datetime' | 'time' }
+  | { kind: 'general' | 'date' | 'datetime' | 'time' }
+  | { kind: 'number'; scale: number }
   | { kind: 'digits'; digitCount: number };
 
 /** Formats that have an id and no code. Ids 27 to 58 are those of East Asian locales. */
 const BUILT_IN_FORMAT_IDS = {
-  number: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 37, 38, 39, 40, 41, 42, 43, 44],
   date: [14, 15, 16, 17, 27, 28, 29, 30, 31, 36, 50, 51, 52, 53, 54, 57, 58],
   datetime: [22],
   time: [18, 19, 20, 21, 32, 33, 34, 35, 45, 46, 47, 55, 56],
 };
+const UNSCALED_NUMBER_FORMAT_IDS = [1, 3, 5, 6, 9, 10, 11, 37, 38, 41, 42];
+const TWO_DECIMALS_FORMAT_IDS = [2, 4, 7, 8, 39, 40, 43, 44];
 /** Quoted and escaped text, spacing, colours and locales; not the elapsed time `[h]`. */
 const LITERAL_PATTERN = /"[^"]*"|[\\_*].|\[(?![hms]+\])[^\]]*\]|general/gi;
 
@@ -22,11 +24,16 @@ function classifyFormatCode(formatCode: string): NumberStyle {
   if (/[yd]/i.test(symbols)) return { kind: hasTime ? 'datetime' : 'date' };
   if (hasTime) return { kind: 'time' };
   if (/m/i.test(symbols)) return { kind: 'date' };
-  return { kind: /[0#]/.test(symbols) ? 'number' : 'general' };
+  if (!/[0#]/.test(symbols)) return { kind: 'general' };
+  // The places of a percentage or a mantissa are not those of the value.
+  const scale = /[%e]/i.test(symbols) ? 0 : (/\.(0+)/.exec(symbols)?.[1]?.length ?? 0);
+  return { kind: 'number', scale };
 }
 
 function classifyBuiltInFormat(formatId: number): NumberStyle {
-  const kinds = ['number', 'date', 'datetime', 'time'] as const;
+  if (UNSCALED_NUMBER_FORMAT_IDS.includes(formatId)) return { kind: 'number', scale: 0 };
+  if (TWO_DECIMALS_FORMAT_IDS.includes(formatId)) return { kind: 'number', scale: 2 };
+  const kinds = ['date', 'datetime', 'time'] as const;
   return { kind: kinds.find((kind) => BUILT_IN_FORMAT_IDS[kind].includes(formatId)) ?? 'general' };
 }
 

@@ -101,6 +101,8 @@ class SheetHandler implements XmlHandler {
     if (styleIndex !== 0) row.styleIndexes[this.#position] = styleIndex;
     const cell = readCell(type, styleIndex, this.#cellText, this.#context);
     if (cell !== null) row.cells[this.#position] = cell;
+    const numberStyle = this.#context.numberStyles[styleIndex];
+    if (numberStyle?.kind === 'number') (row.scales ??= [])[this.#position] = numberStyle.scale;
     this.#cellAttributes = undefined;
   }
 

@@ -1,7 +1,14 @@
 import { posix } from 'node:path';
 import { promisify } from 'node:util';
 
-import { type AsyncZippable, unzip, type Unzipped, unzipSync, zip } from 'fflate';
+import {
+  type AsyncZipOptions,
+  type AsyncZippable,
+  unzip,
+  type Unzipped,
+  unzipSync,
+  zip,
+} from 'fflate';
 
 import { getErrorMessage } from '../../state/errors';
 import { FileContentError, formatMebibytes } from '../files/fileErrors';
@@ -53,8 +60,9 @@ export async function unpackParts(bytes: Buffer): Promise<Parts> {
   }
 }
 
+/** Uses the fastest compression level, because a save waits for it. */
 export function packParts(parts: Parts): Promise<Uint8Array> {
-  return promisify<AsyncZippable, Uint8Array>(zip)(parts);
+  return promisify<AsyncZippable, AsyncZipOptions, Uint8Array>(zip)(parts, { level: 1 });
 }
 
 export function getPart(parts: Parts, path: string): Uint8Array {

@@ -1,5 +1,5 @@
 import type { FieldValue } from '@rowpad/protocol/record';
-import { formatNumberInput, parseNumberText } from '@rowpad/protocol/values/number';
+import { formatNumberInput, getScale, parseNumberText } from '@rowpad/protocol/values/number';
 
 import { SourceError } from '../../SourceError';
 import { parseBooleanCell } from './classifyCell';
@@ -16,6 +16,7 @@ import { type DecimalSeparator, isAmbiguousNumber, parseNumberCell } from './num
 
 /** A workbook stores numbers as doubles, and Excel shows and keeps 15 significant digits. */
 const NATIVE_NUMBER_PRECISION = 15;
+const NATIVE_CODE_PATTERN = /^[1-9]\d{0,14}$/;
 
 export interface NumberFormat {
   dataType: 'int' | 'decimal';
@@ -28,7 +29,6 @@ export interface DateFormat {
   dataType: 'date' | 'datetime';
   order: DateOrder;
   template: DateText;
-  hasOffset?: boolean;
 }
 
 /** How the values of one column are spelled. */
@@ -38,10 +38,18 @@ export type ColumnFormat = {
   isNative: boolean;
 } & ({ dataType: 'string' } | { dataType: 'bool'; example: string } | NumberFormat | DateFormat);
 
-export function formatNativeNumber(number: number): string {
-  if (Number.isSafeInteger(number)) return String(number);
-  const text = String(Number(number.toPrecision(NATIVE_NUMBER_PRECISION)));
+function formatNativeNumber(number: number): string {
+  let text = String(number);
+  if (text.length > NATIVE_NUMBER_PRECISION && !Number.isSafeInteger(number)) {
+    text = String(Number(number.toPrecision(NATIVE_NUMBER_PRECISION)));
+  }
   return text.includes('e') ? (parseNumberText(text) ?? text) : text;
+}
+
+function padScale(number: string, minScale: number): string {
+  const scale = getScale(number);
+  if (scale >= minScale) return number;
+  return (scale === 0 ? `${number}.` : number) + '0'.repeat(minScale - scale);
 }
 
 function extendDate(value: string, dataType: ColumnFormat['dataType']): string {
@@ -76,11 +84,13 @@ function decodeText(text: string, format: ColumnFormat): FieldValue | undefined 
 }
 
 /** The canonical value of a cell. Text that does not fit the column's type is returned as it is. */
-export function decodeCell(cell: Cell | undefined, format: ColumnFormat): FieldValue {
+export function decodeCell(cell: Cell | undefined, format: ColumnFormat, minScale = 0): FieldValue {
   if (typeof cell === 'string' && format.dataType === 'string') return cell || null;
   if (!isFilledCell(cell)) return null;
   if (typeof cell === 'string') return decodeText(cell.trim(), format) ?? cell;
-  if (typeof cell === 'number') return formatNativeNumber(cell);
+  if (typeof cell === 'number') {
+    return padScale(formatNativeNumber(cell), format.dataType === 'decimal' ? minScale : 0);
+  }
   if (typeof cell === 'object') return extendDate(cell.value, format.dataType);
   return format.dataType === 'bool' ? cell : String(cell).toUpperCase();
 }
@@ -111,7 +121,10 @@ export function encodeCell(value: FieldValue, format: ColumnFormat): Cell {
   if (value === null) return null;
   switch (format.dataType) {
     case 'string':
-      return String(value);
+      // A lookup formula does not find the text "4210" among codes that are stored as numbers.
+      return format.isNative && NATIVE_CODE_PATTERN.test(String(value))
+        ? Number(value)
+        : String(value);
     case 'bool':
       return format.isNative ? value : encodeBoolean(value === true, format.example);
     case 'int':

@@ -7,11 +7,16 @@ export interface DateCell {
 /** CSV has text only. A workbook also has native numbers, booleans and dates. Null is empty. */
 export type Cell = string | number | boolean | DateCell | null;
 
+/** What a cell is formatted as, even while it is empty. */
+export type FormattedType = 'decimal' | DateCell['dataType'];
+
 export interface GridRow {
   /** One-based. */
   rowNumber: number;
   /** By zero-based column position. */
   cells: Cell[];
+  /** By column position, the decimal places that a native number always shows. */
+  scales?: number[];
   /** Column positions of the cells that hold a formula. */
   formulaPositions?: number[];
   /** A formula of this row aggregates the cells above it. */
@@ -30,11 +35,7 @@ export interface Grid {
   /** Whether `1.234` is a fraction when no other value shows the decimal separator. */
   isPointDecimalByDefault: boolean;
   describeCell(rowNumber: number, position: number): string;
-  /** The type that the formatting of a column without values calls for. */
-  getFormattedType?(
-    rowNumber: number,
-    position: number,
-  ): 'decimal' | DateCell['dataType'] | undefined;
+  getFormattedType?(rowNumber: number, position: number): FormattedType | undefined;
 }
 
 export function isFilledCell(cell: Cell | undefined): cell is NonNullable<Cell> {

@@ -18,8 +18,10 @@ export interface GridTable {
 }
 
 export function decodeRow(row: GridRow, columns: GridColumn[]): FileRow {
-  const { rowNumber, cells, formulaPositions } = row;
-  const values = columns.map(({ position, format }) => decodeCell(cells[position], format));
+  const { rowNumber, cells, scales, formulaPositions } = row;
+  const values = columns.map(({ position, format }) =>
+    decodeCell(cells[position], format, scales?.[position]),
+  );
   const formulaIndexes = formulaPositions?.map((position) =>
     columns.findIndex((column) => column.position === position),
   );

@@ -65,17 +65,36 @@ function findCandidateRows(sample: GridRow[]): GridRow[] {
   return valueRowIndex === -1 ? rows : rows.slice(0, valueRowIndex);
 }
 
+/** One wide row in the middle of a narrow list is a record with notes as likely as a header. */
+function assertEndsTitle(grid: Grid, sample: GridRow[], row: GridRow): void {
+  const rowIndex = sample.indexOf(row);
+  const [firstRow, previousRow] = [sample[0], sample[rowIndex - 1]];
+  if (!firstRow || previousRow?.rowNumber !== row.rowNumber - 1) return;
+  const laterRows = sample.slice(rowIndex + 1);
+  const isInList = laterRows.length > 0 || rowIndex >= MAX_CANDIDATE_COUNT;
+  if (isInList && laterRows.every((laterRow) => getWidth(laterRow) <= getWidth(previousRow))) {
+    throw createAmbiguityError(grid, firstRow, row);
+  }
+}
+
 function chooseHeaderRow(grid: Grid, sample: GridRow[]): GridRow | undefined {
   const [firstRow, ...otherRows] = findCandidateRows(sample);
-  if (!firstRow) return undefined;
+  if (!firstRow) {
+    // Cells beside a narrow table can make its header span less than half of the widest row.
+    return sample
+      .slice(0, 1)
+      .find((row) => getWidth(row) > 1 && isLabelRow(row) && !isDetailRow(row));
+  }
   const widestRow = otherRows.reduce(
     (widest, row) => (getWidth(row) > getWidth(widest) ? row : widest),
     firstRow,
   );
-  if (widestRow === firstRow) return firstRow;
-  const laterRows = sample.slice(sample.indexOf(widestRow) + 1);
-  if (laterRows[0] && !isLabelRow(laterRows[0])) return widestRow;
-  throw createAmbiguityError(grid, firstRow, widestRow);
+  const nextRow = sample[sample.indexOf(widestRow) + 1];
+  if (widestRow !== firstRow && (!nextRow || isLabelRow(nextRow))) {
+    throw createAmbiguityError(grid, firstRow, widestRow);
+  }
+  assertEndsTitle(grid, sample, widestRow);
+  return widestRow;
 }
 
 /** Unlike most records, a header starts with text, and any values in it are all of one kind. */

@@ -22,27 +22,28 @@ interface TypedColumn extends NamedPosition {
   dataType: GridDataType;
 }
 
-function createFormat(context: InferenceContext, column: TypedColumn, columns: TypedColumn[]) {
+function createFormat(
+  context: InferenceContext,
+  column: TypedColumn,
+  columns: TypedColumn[],
+): ColumnFormat {
   const { name, position, profile, dataType } = column;
-  const { number, date, bool } = profile.counts;
-  const isNative =
-    context.grid.hasNativeTypes && (profile.nativeCount > 0 || number + date + bool === 0);
-  const tableProfiles = columns.flatMap((other) =>
-    other.dataType === 'string' ? [] : other.profile,
-  );
-  const spellingContext = { ...context, position, profile, tableProfiles };
-  const common = { name, isNative };
-  let format: ColumnFormat;
+  const { number, date, bool, code, text } = profile.counts;
   if (dataType === 'string') {
-    format = { ...common, dataType };
-  } else if (dataType === 'bool') {
-    format = { ...common, dataType, example: profile.booleanExample ?? 'TRUE' };
-  } else if (dataType === 'int' || dataType === 'decimal') {
-    format = { ...common, dataType, ...resolveNumberSpelling(spellingContext) };
-  } else {
-    format = { ...common, dataType, ...resolveDateSpelling(spellingContext) };
+    return { name, dataType, isNative: profile.nativeCount * 2 > number + code + text };
   }
-  return format;
+  const hasTextSpelling = profile.nativeCount === 0 && number + date + bool > 0;
+  const isNative = context.grid.hasNativeTypes && !hasTextSpelling;
+  if (dataType === 'bool') {
+    return { name, dataType, isNative, example: profile.booleanExample ?? 'TRUE' };
+  }
+  const typedColumns = columns.filter((other) => other.dataType !== 'string');
+  const tableProfiles = typedColumns.map((other) => other.profile);
+  const spellingContext = { ...context, position, profile, tableProfiles };
+  if (dataType === 'date' || dataType === 'datetime') {
+    return { name, dataType, isNative, ...resolveDateSpelling(spellingContext) };
+  }
+  return { name, dataType, isNative, ...resolveNumberSpelling(spellingContext) };
 }
 
 function createSchema({ name, dataType, profile }: TypedColumn, rowCount: number): ColumnSchema {
