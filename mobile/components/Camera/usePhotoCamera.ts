@@ -1,7 +1,7 @@
 import { MAX_ATTACHMENT_BYTES } from '@rowpad/protocol/limits';
 import { useRef, useState } from 'react';
 
-import { showStorageFailure } from '@/components/Settings/showStorageFailure';
+import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
@@ -24,10 +24,10 @@ export function usePhotoCamera(onCapture: CaptureHandler) {
   const [isBusy, setBusy] = useState(false);
   const [photo, setPhoto] = useState<EncodedImage | null>(null);
 
-  function runStep(step: () => Promise<void>, onFailure = showPhotoFailure) {
+  function runStep(step: () => Promise<unknown>) {
     setBusy(true);
     void step()
-      .catch(onFailure)
+      .catch(() => showToast('error', text.capture.photoFailed))
       .finally(() => setBusy(false));
   }
 
@@ -62,11 +62,7 @@ export function usePhotoCamera(onCapture: CaptureHandler) {
       onRetake: retake,
       // Even uncompressed, a Small photo is under the limit.
       onShrink: () => runStep(() => encodeForReview(photo.uri, IMAGE_SIZES_PX.small)),
-      onAccept: () => runStep(() => onCapture(photo.uri, format), showStorageFailure),
+      onAccept: () => runStep(() => runStorageCommand(() => onCapture(photo.uri, format))),
     },
   };
-}
-
-function showPhotoFailure(): void {
-  showToast('error', text.capture.photoFailed);
 }

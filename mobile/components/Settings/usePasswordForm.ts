@@ -1,12 +1,11 @@
 import { useController, useForm } from 'react-hook-form';
 
 import { usePasswordCheck } from '@/components/Lock/usePasswordCheck';
+import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useLock } from '@/context/SettingsContext';
 import { hasValidLength, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/store/passwordHash';
 import { text } from '@/text';
-
-import { showStorageFailure } from './showStorageFailure';
 
 export type PasswordAction = 'set' | 'change' | 'remove';
 
@@ -32,11 +31,8 @@ export function usePasswordForm(action: PasswordAction, onDone: () => void) {
 
   async function applyAction(values: { password: string }) {
     if (action !== 'set' && !(await check.verifyPassword())) return;
-    try {
-      await (action === 'remove' ? removePassword() : setPassword(values.password));
-    } catch {
-      return showStorageFailure();
-    }
+    const command = action === 'remove' ? removePassword : () => setPassword(values.password);
+    if (!(await runStorageCommand(command))) return;
     showToast('success', text.settings.passwordActions[action].result);
     onDone();
   }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useBiometricsAvailability } from '@/components/Lock/useBiometricsAvailability';
+import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
@@ -8,7 +9,6 @@ import type { Settings } from '@/store/settingsStore';
 import { text } from '@/text';
 
 import type { PasswordSheetName } from './PasswordSheets';
-import { showStorageFailure } from './showStorageFailure';
 
 export function useSettingsScreen() {
   const { biometrics } = useServices();
@@ -17,7 +17,7 @@ export function useSettingsScreen() {
   const [passwordSheet, setPasswordSheet] = useState<PasswordSheetName | null>(null);
 
   function changeSettings(changes: Partial<Settings>) {
-    settings.updateSettings(changes).catch(showStorageFailure);
+    void runStorageCommand(() => settings.updateSettings(changes));
   }
 
   async function setBiometrics(isEnabled: boolean) {

@@ -54,7 +54,13 @@ export function SignaturePad({ title, onCapture, onClose }: SignaturePadProps) {
         <Screen title={title} onBack={pad.requestClose} footer={footer}>
           <View style={[styles.body, { marginHorizontal: sideMargin }]}>
             {/* The stored PNG is this view, which the canvas covers: the ink alone, cropped. */}
-            <View ref={exportView} collapsable={false} aria-hidden style={styles.exportView}>
+            <View
+              ref={exportView}
+              testID="signature-export"
+              collapsable={false}
+              aria-hidden
+              style={styles.exportView}
+            >
               <Ink strokes={fitStrokes(strokes, EXPORT_SIZE)} />
             </View>
             <SignatureCanvas

@@ -3,7 +3,7 @@ import type { LayoutChangeEvent, View } from 'react-native';
 
 import type { CaptureHandler } from '@/components/Camera/usePhotoCamera';
 import { useTemporaryImages } from '@/components/Camera/useTemporaryImages';
-import { showStorageFailure } from '@/components/Settings/showStorageFailure';
+import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { useServices } from '@/context/ServicesContext';
 
 import { fitStrokes, type Stroke } from './strokes';
@@ -26,13 +26,11 @@ export function useSignaturePad(onCapture: CaptureHandler, onClose: () => void) 
 
   async function saveSignature() {
     setSaving(true);
-    try {
+    await runStorageCommand(async () => {
       const uri = await imageEncoder.captureView(exportView);
       deleteOnUnmount(uri);
       await onCapture(uri, 'png');
-    } catch {
-      showStorageFailure();
-    }
+    });
     setSaving(false);
   }
 
