@@ -12,6 +12,8 @@ const settingsSchema = z.object({
   themeMode: z.enum(['system', 'light', 'dark']),
   imageMaxPx: z.literal([IMAGE_SIZES_PX.small, IMAGE_SIZES_PX.large]),
   imageFormat: z.enum(['jpg', 'png']),
+  /** Identifies the record lists that the user has reversed. */
+  newestFirstLists: z.array(z.string()),
   passwordSet: z.boolean(),
   biometrics: z.boolean(),
   failedTries: z.int().min(0),
@@ -33,6 +35,7 @@ export const DEFAULT_SETTINGS: Settings = {
   themeMode: 'system',
   imageMaxPx: IMAGE_SIZES_PX.large,
   imageFormat: 'jpg',
+  newestFirstLists: [],
   passwordSet: false,
   biometrics: false,
   failedTries: 0,

@@ -52,7 +52,7 @@ export const settingsText = {
     size ? `${size} · unsent changes are kept` : 'Unsent changes are kept',
   clearCacheTitle: 'Clear the local cache?',
   clearCacheMessage:
-    'Records you have viewed will need a connection to open again. Unsent changes and drafts are kept.',
+    'Viewed records will need a connection to open again. Unsent changes and drafts are kept.',
   clearCacheAction: 'Clear cache',
   cacheCleared: 'Cache cleared',
   clearCacheFailed: 'The cache could not be cleared. Try again.',

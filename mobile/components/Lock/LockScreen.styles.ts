@@ -18,7 +18,6 @@ export function createStyles({ colors }: Theme) {
       paddingRight: spacing.xl,
     },
     portraitBrand: {
-      flexGrow: 1,
       paddingBottom: CARD_OVERLAP + spacing.xxl,
       borderBottomLeftRadius: radii.header,
       borderBottomRightRadius: radii.header,
@@ -26,7 +25,7 @@ export function createStyles({ colors }: Theme) {
     landscapeBrand: { flex: 2, paddingBottom: spacing.xxl },
     appName: { marginTop: spacing.md, fontSize: 28, lineHeight: 36 },
     form: { alignItems: 'center', paddingHorizontal: spacing.xl },
-    portraitForm: { flexGrow: 2, marginTop: -CARD_OVERLAP },
+    portraitForm: { marginTop: -CARD_OVERLAP },
     landscapeForm: { flex: 3, justifyContent: 'center', paddingTop: spacing.md },
     card: { width: '100%', maxWidth: MAX_CARD_WIDTH, padding: spacing.xxl },
     biometricsButton: { marginVertical: -spacing.sm },

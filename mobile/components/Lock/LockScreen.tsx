@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,9 +18,11 @@ import { useLockScreen } from './useLockScreen';
 
 /** Room between the caret and the keyboard for an error line and the Unlock button. */
 const KEYBOARD_CLEARANCE = 2 * sizes.button + spacing.xxl;
+const BRAND_HEIGHT_RATIO = 0.48;
 
 export function LockScreen() {
   const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
   const { isLandscape, insets, sideMargin, bottomMargin } = useScreenLayout();
   const { check, isBiometricsOffered, unlockWithPassword, unlockWithBiometrics } = useLockScreen();
 
@@ -36,6 +38,7 @@ export function LockScreen() {
         style={[
           styles.brand,
           isLandscape ? styles.landscapeBrand : styles.portraitBrand,
+          { minHeight: height * BRAND_HEIGHT_RATIO },
           { paddingTop: insets.top + spacing.xxl, paddingLeft: insets.left + spacing.xl },
         ]}
       >

@@ -1,9 +1,8 @@
-import { Switch } from 'react-native';
-
 import { ListRow } from '@/components/ui/ListRow';
-import { useTheme } from '@/context/ThemeContext';
-import { spacing } from '@/styles/metrics';
+import { Touchable } from '@/components/ui/Touchable';
 import { text } from '@/text';
+
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface BiometricsRowProps {
   isEnabled: boolean;
@@ -12,26 +11,24 @@ interface BiometricsRowProps {
   onChange(isEnabled: boolean): void;
 }
 
+/** The whole row is the switch: React Native's own Switch is smaller than a touch target. */
 export function BiometricsRow({ isEnabled, disabledReason, onChange }: BiometricsRowProps) {
-  const { colors } = useTheme();
-  return (
+  const isOn = isEnabled && !disabledReason;
+  const row = (
     <ListRow
       icon="finger-print"
       tone="neutral"
       title={text.settings.biometrics}
       subtitle={disabledReason}
-      trailing={
-        <Switch
-          aria-label={text.settings.biometrics}
-          value={isEnabled && !disabledReason}
-          disabled={Boolean(disabledReason)}
-          onValueChange={onChange}
-          hitSlop={spacing.md}
-          trackColor={{ false: colors.inputBorder, true: colors.accent }}
-          ios_backgroundColor={colors.inputBorder}
-          thumbColor={colors.paper}
-        />
-      }
+      trailing={<SwitchIndicator isOn={isOn} isDisabled={Boolean(disabledReason)} />}
     />
+  );
+
+  // A disabled Touchable would dim the reason too.
+  if (disabledReason) return row;
+  return (
+    <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
+      {row}
+    </Touchable>
   );
 }

@@ -1,8 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { BlockedBanner } from '@/components/Lock/BlockedBanner';
 import { PasswordField } from '@/components/Lock/PasswordField';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/store/passwordHash';
+import { spacing } from '@/styles/metrics';
 import { text } from '@/text';
 
 import { usePasswordForm, type PasswordAction } from './usePasswordForm';
@@ -49,8 +52,11 @@ export function PasswordForm({ action, onClose }: { action: PasswordAction; onCl
         isBusy={form.isSubmitting}
         isDisabled={check.isBlocked}
         onPress={submit}
+        style={styles.submitButton}
       />
       <Button label={text.common.cancel} variant="secondary" onPress={onClose} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ submitButton: { marginTop: spacing.sm } });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   enterPassword,
@@ -7,7 +7,7 @@ import {
   setPassword,
   submitForm,
 } from '@/components/Lock/testing/lockActions';
-import { applyChange, renderApp } from '@/testing/renderApp';
+import { renderApp } from '@/testing/renderApp';
 import { goBack, openForm, press, typeInto } from '@/testing/userActions';
 
 async function openSettings(options) {
@@ -31,10 +31,6 @@ async function openPasswordSheet(actionName) {
 async function submitRemoval(currentPassword) {
   await typeInto('Current password', currentPassword);
   await submitForm('Remove password');
-}
-
-function getBiometricsSwitch() {
-  return screen.getByRole('switch', { name: 'Unlock with biometrics' });
 }
 
 describe('the device password', () => {
@@ -131,7 +127,7 @@ describe('the biometrics switch', () => {
     const { services } = await openSettingsWithPassword();
     services.biometrics.isMatch = isMatch;
 
-    await applyChange(() => fireEvent(getBiometricsSwitch(), 'valueChange', true));
+    await press('Unlock with biometrics', 'switch');
 
     expect(screen.queryByRole('switch', { checked: true }) !== null).toBe(isMatch);
   });
