@@ -20,7 +20,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/mobile', '<rootDir>/dev'],
     testMatch: ['**/*.test.tsx'],
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: '<rootDir>/mobile/testing/jestResolver.js',
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],

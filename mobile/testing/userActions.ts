@@ -1,5 +1,6 @@
 import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 
+import { DEV_PAIRING_CODE } from '../../dev/devPairingCode';
 import { applyChange, flushUpdates } from './renderApp';
 
 /** Presses the element with `role` whose label, or one of whose texts, matches `name`. */
@@ -38,4 +39,28 @@ export async function openSyncTab() {
 
 export async function goBack() {
   await press('Back');
+}
+
+/** From a record list: opens the record, replaces the text of one input and saves. */
+export async function editRecord(title, label, value) {
+  await press(title);
+  await typeInto(label, value);
+  await press('Save');
+}
+
+/** On the Pair screen. */
+export async function submitPairing({
+  address = 'office.example.com',
+  code = DEV_PAIRING_CODE,
+} = {}) {
+  await typeInto('Connector address', address);
+  await typeInto('Pairing code', code);
+  await press('Pair');
+}
+
+/** Presses the button named `buttonName` and holds a code in front of the camera. */
+export async function scanCode(buttonName, camera, text, symbology = 'code128') {
+  await press(buttonName);
+  await screen.findByTestId('viewfinder');
+  await applyChange(() => camera.scan(text, symbology));
 }

@@ -5,6 +5,7 @@ export const errorText = {
     unreachable: 'The connector cannot be reached',
     invalid_response: 'Something other than Rowpad Connector answered at this address',
     cancelled: 'The request was cancelled',
+    different_connector: 'This address belongs to a different connector',
     malformed_request: 'The connector did not understand this app. Update both, then try again',
     unauthorized: 'This phone needs re-pairing',
     licence_expired: 'Evaluation ended on the desktop; purchase to continue',

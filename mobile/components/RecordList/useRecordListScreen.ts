@@ -1,6 +1,6 @@
 import type { FormDefinition } from '@rowpad/protocol/form';
 import type { FieldValues } from '@rowpad/protocol/record';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { ViewToken } from 'react-native';
 
 import { useRootNavigation } from '@/app/useRootNavigation';
@@ -10,6 +10,7 @@ import { useLiveQuery } from '@/store/useLiveQuery';
 import { useSession } from '@/store/useSession';
 
 import { findScanField } from './findScanField';
+import { useListOrder } from './useListOrder';
 import { useRecordSearch } from './useRecordSearch';
 
 export function useRecordListScreen(connectionId: string, form: FormDefinition) {
@@ -18,7 +19,7 @@ export function useRecordListScreen(connectionId: string, form: FormDefinition) 
   const connection = useConnection(connectionId);
   const session = useSession(connectionId);
   const { input, search, isScanned, setInput, handleScan } = useRecordSearch();
-  const [isDescending, setIsDescending] = useState(false);
+  const { isDescending, toggleOrder } = useListOrder(connectionId, formId);
   const options = useMemo(() => ({ formId, search, isDescending }), [formId, search, isDescending]);
   const query = useMemo(() => session.createRecordListQuery(options), [session, options]);
   const listState = useLiveQuery(query);
@@ -57,7 +58,7 @@ export function useRecordListScreen(connectionId: string, form: FormDefinition) 
     searchInput: input,
     setSearchInput: setInput,
     handleScan,
-    toggleOrder: () => setIsDescending(!isDescending),
+    toggleOrder,
     refresh: () => refreshQuery(query),
     loadMore: () => void query.loadMore(),
     reportVisibleRows,
