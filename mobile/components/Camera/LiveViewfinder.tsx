@@ -12,7 +12,10 @@ import { text } from '@/text';
 import { useViewfinder } from './useViewfinder';
 import { ViewfinderLayout } from './ViewfinderLayout';
 
-interface LiveViewfinderProps extends Pick<ViewfinderProps, 'ref' | 'onReady' | 'onBarcode'> {
+interface LiveViewfinderProps extends Pick<
+  ViewfinderProps,
+  'ref' | 'style' | 'onReady' | 'onBarcode'
+> {
   title: string;
   onClose(): void;
   children: ReactNode;
@@ -52,10 +55,10 @@ export function LiveViewfinder({ title, onClose, children, ...cameraProps }: Liv
       backdrop={
         status === 'running' && (
           <Viewfinder
+            style={StyleSheet.absoluteFill}
             {...cameraProps}
             isTorchOn={isTorchOn}
             onError={viewfinder.reportFailure}
-            style={StyleSheet.absoluteFill}
           />
         )
       }

@@ -1,9 +1,22 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/styles/metrics';
 import type { Theme } from '@/styles/theme';
 
 const SHUTTER_SIZE = 62;
+const SENSOR_ASPECT_RATIO = 4 / 3;
+
+/** The largest centred box of the sensor's shape. iOS crops a photo to its viewfinder's shape. */
+export function getViewfinderStyle({
+  width,
+  height,
+}: {
+  width: number;
+  height: number;
+}): ViewStyle {
+  const aspectRatio = width > height ? SENSOR_ASPECT_RATIO : 1 / SENSOR_ASPECT_RATIO;
+  return { width: Math.min(width, height * aspectRatio), aspectRatio, margin: 'auto' };
+}
 
 export function createStyles({ colors }: Theme) {
   return StyleSheet.create({

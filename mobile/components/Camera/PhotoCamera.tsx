@@ -1,12 +1,11 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
-import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useStyles, useTheme } from '@/context/ThemeContext';
 import { text } from '@/text';
 
 import { LiveViewfinder } from './LiveViewfinder';
-import { createStyles } from './PhotoCamera.styles';
+import { createStyles, getViewfinderStyle } from './PhotoCamera.styles';
 import { PhotoReview } from './PhotoReview';
 import { usePhotoCamera, type CaptureHandler } from './usePhotoCamera';
 
@@ -20,14 +19,21 @@ interface PhotoCameraProps {
 export function PhotoCamera({ title, onCapture, onClose }: PhotoCameraProps) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { isLandscape } = useScreenLayout();
+  const windowSize = useWindowDimensions();
+  const isLandscape = windowSize.width > windowSize.height;
   const { viewfinder, review, isBusy, canTakePhoto, reportReady, takePhoto } =
     usePhotoCamera(onCapture);
 
   if (review) return <PhotoReview title={title} isBusy={isBusy} onClose={onClose} {...review} />;
 
   return (
-    <LiveViewfinder ref={viewfinder} title={title} onReady={reportReady} onClose={onClose}>
+    <LiveViewfinder
+      ref={viewfinder}
+      style={getViewfinderStyle(windowSize)}
+      title={title}
+      onReady={reportReady}
+      onClose={onClose}
+    >
       <View style={isLandscape ? styles.landscapeShutterArea : styles.portraitShutterArea}>
         <Touchable
           aria-label={text.capture.shutter}

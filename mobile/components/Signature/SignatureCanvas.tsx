@@ -30,9 +30,11 @@ export function SignatureCanvas({ strokes, onStroke, onLayout }: SignatureCanvas
     >
       <View style={styles.drawing}>
         <View style={styles.guide}>
-          <AppText variant="caption" color="ink" isCentered>
-            {text.capture.signHere}
-          </AppText>
+          {strokes.length === 0 && (
+            <AppText variant="caption" color="ink" isCentered>
+              {text.capture.signHere}
+            </AppText>
+          )}
         </View>
         <Ink strokes={activeStroke.length > 0 ? [...strokes, activeStroke] : strokes} />
       </View>
