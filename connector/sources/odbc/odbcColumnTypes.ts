@@ -84,6 +84,7 @@ function getFixedType({ code, size, scale, name }: OdbcType): ColumnType | undef
   }
   const [, precision, declaredScale] = /^(?:decimal|numeric)\((\d+), ?(\d+)\)/i.exec(name) ?? [];
   if (precision) return getDecimalType(Number(precision), Number(declaredScale));
+  if (/^float/i.test(name)) return { dataType: 'decimal', codec: floatCodec };
   const bitCount = BIT_COUNT_BY_TYPE[code];
   if (bitCount)
     return { dataType: 'int', codec: createIntegerCodec(bitCount, /unsigned/i.test(name)) };

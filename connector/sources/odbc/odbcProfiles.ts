@@ -16,6 +16,8 @@ export interface OdbcProfile {
     | 'defaultValuesClause'
     | 'identityQuery'
   >;
+  /** Appended to the connection string, where an earlier attribute of the same name prevails. */
+  connectionAttributes?: string;
   setupStatements: string[];
   defaultSchemaQuery?: string;
   /**
@@ -65,10 +67,13 @@ export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
   },
   postgres: {
     dialect: { ...STANDARD_DIALECT, hasRowComparison: true },
+    connectionAttributes: 'LFConversion=0',
     setupStatements: [`set lock_timeout = ${LOCK_TIMEOUT_MS}`],
     defaultSchemaQuery: 'select current_schema()',
-    columnDetailsQuery: `select table_schema, table_name, column_name, 1
-      from information_schema.columns where is_identity = 'YES' or is_generated = 'ALWAYS'`,
+    columnDetailsQuery: `select table_schema, table_name, column_name,
+        cast(is_identity = 'YES' or is_generated = 'ALWAYS' as integer),
+        case when data_type = 'numeric' and numeric_precision is null then 'float' end
+      from information_schema.columns where table_schema !~ '^(pg_|information_schema)'`,
     returning: { insert: 'key', update: 'key' },
   },
   mysql: {
@@ -96,7 +101,8 @@ export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
       hasRowComparison: true,
       identityQuery: { sql: 'select last_insert_rowid()', isInSameBatch: false },
     },
-    setupStatements: ['pragma foreign_keys = on', `pragma busy_timeout = ${LOCK_TIMEOUT_MS}`],
+    connectionAttributes: `NoCreat=1;SyncPragma=FULL;Timeout=${LOCK_TIMEOUT_MS}`,
+    setupStatements: ['pragma foreign_keys = on'],
     columnDetailsQuery: `select '', t.name, c.name,
         c.pk and not exists (select 1 from pragma_index_list(t.name) where origin = 'pk'), c.type, c.pk
       from sqlite_master t, pragma_table_info(t.name) c where t.type = 'table'`,

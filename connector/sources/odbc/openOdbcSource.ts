@@ -9,7 +9,7 @@ import type { SqlDialect } from '../sql/SqlDialect';
 import { SqlSource } from '../sql/SqlSource';
 import { WorkerConnection } from '../workers/WorkerConnection';
 import { identifyDbms } from './identifyDbms';
-import { ODBC_PROFILES } from './odbcProfiles';
+import { ODBC_PROFILES, type OdbcProfile } from './odbcProfiles';
 import { parseConnectionString } from './parseConnectionString';
 import { readOdbcTables } from './readOdbcTables';
 
@@ -42,12 +42,15 @@ function removePasswords(error: unknown, connectionString: string): unknown {
 
 async function connect(
   connectionString: string,
-  setupStatements: string[],
+  { connectionAttributes, setupStatements = [] }: Partial<OdbcProfile>,
 ): Promise<SqlConnection> {
+  const address = [connectionString.replace(/;\s*$/, ''), connectionAttributes]
+    .filter(Boolean)
+    .join(';');
   const workerUrl = new URL('./odbc.worker.ts', import.meta.url);
   let connection: SqlConnection | undefined;
   try {
-    connection = await WorkerConnection.open(workerUrl, connectionString);
+    connection = await WorkerConnection.open(workerUrl, address);
     for (const sql of setupStatements)
       await enforceTimeout(connection, connection.execute({ sql }));
     return connection;
@@ -67,7 +70,7 @@ export function createOdbcDialect(
   return {
     ...profile.dialect,
     compiler: new OdbcQueryCompiler(quote),
-    openConnection: () => connect(connectionString, profile.setupStatements),
+    openConnection: () => connect(connectionString, profile),
     readTables: (connection) => readOdbcTables(connection, profile, quoteName),
     hasExactRowCount: false,
     convertToText: selectColumn,
@@ -75,10 +78,12 @@ export function createOdbcDialect(
 }
 
 async function loadDialect(connectionString: string): Promise<SqlDialect> {
-  const connection = await connect(connectionString, []);
-  const { rows } = await connection
-    .execute({ sql: 'info', isCatalogCall: true })
-    .finally(() => connection.close());
+  // Until the DBMS names itself, the driver's name tells which attributes it needs.
+  const driver = parseConnectionString(connectionString).find(({ name }) => /^driver$/i.test(name));
+  const { connectionAttributes } = ODBC_PROFILES[identifyDbms(driver?.value ?? '')];
+  const connection = await connect(connectionString, { connectionAttributes });
+  const request = connection.execute({ sql: 'info', isCatalogCall: true });
+  const { rows } = await enforceTimeout(connection, request).finally(() => connection.close());
   const [dbmsName = '', quote = ''] = rows[0]?.map(String) ?? [];
   return createOdbcDialect(connectionString, dbmsName, quote.trim() || '"');
 }

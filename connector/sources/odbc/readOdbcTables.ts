@@ -117,7 +117,9 @@ export async function readOdbcTables(
 ): Promise<SqlTable[]> {
   const selectOptional = async <Name extends string>(sql: string | undefined, names: Name[]) =>
     sql === undefined ? [] : selectMetadata(connection, sql, names);
-  const tableRows = (await callCatalog(connection, 'tables', { schema: '', table: '%' })).filter(
+  // A driver without schemas may refuse a schema pattern.
+  const allTables = { schema: profile.defaultSchemaQuery ? '%' : '', table: '%' };
+  const tableRows = (await callCatalog(connection, 'tables', allTables)).filter(
     ({ schema, table }) => !SYSTEM_SCHEMA_PATTERN.test(schema) && !SYSTEM_TABLE_PATTERN.test(table),
   );
   const columnRows: CatalogRow<'columns'>[][] = [];

@@ -27,6 +27,8 @@ export class WorkerConnection implements SqlConnection {
   static async open(workerUrl: URL, address: string): Promise<WorkerConnection> {
     const connection = new WorkerConnection(startWorker(workerUrl));
     try {
+      // The timeout is for the database, and excludes the time that the thread takes to start.
+      await connection.sendRequest({ type: 'ping' });
       await enforceTimeout(connection, connection.sendRequest({ type: 'open', address }));
     } catch (error) {
       await connection.close();

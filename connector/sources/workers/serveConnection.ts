@@ -24,6 +24,8 @@ interface BlockingDriver {
   classifyError(error: unknown): Extract<WorkerResponse, { failure: unknown }>;
 }
 
+const EMPTY_RESULT: SqlResult = { rows: [], affectedRowCount: 0 };
+
 function matchesFilter(row: SqlValue[], { foldedText, indexGroups }: RowFilter): boolean {
   return indexGroups.some((indexes) => {
     let text = '';
@@ -62,13 +64,14 @@ export function serveConnection(driver: BlockingDriver): void {
   let session: BlockingSession | undefined;
 
   function handleRequest(request: WorkerRequest): SqlResult {
+    if (request.type === 'ping') return EMPTY_RESULT;
     if (request.type === 'open') session = driver.openSession(request.address);
     else if (request.type === 'close') session?.close();
     else if (!session) throw new Error(`Received ${request.type} before open`);
     else if (request.type === 'execute') return executeRequest(session, request);
     else if (request.type === 'begin') session.beginTransaction();
     else session.endTransaction(request.type);
-    return { rows: [], affectedRowCount: 0 };
+    return EMPTY_RESULT;
   }
 
   parentPort?.on('message', (request: WorkerRequest) => {

@@ -4,7 +4,7 @@ import type { RowFilter, SqlResult, SqlStatement, SqlValue } from '../sql/SqlCon
 export type WorkerRequest =
   | { type: 'open'; address: string }
   | { type: 'execute'; statement: SqlStatement; parameters: SqlValue[]; rowFilter?: RowFilter }
-  | { type: 'begin' | 'commit' | 'rollback' | 'close' };
+  | { type: 'ping' | 'begin' | 'commit' | 'rollback' | 'close' };
 
 /** A worker answers each request, in order. */
 export type WorkerResponse =
