@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
-import { SkippedSuiteReporter } from './dev/testing/SkippedSuiteReporter';
+import { SkippedSuiteReporter } from './dev/testing/SkippedSuiteReporter.mjs';
 
 const browserTestOptions = {
   globalSetup: ['e2e/support/serveApp.ts'],
