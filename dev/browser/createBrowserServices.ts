@@ -47,6 +47,8 @@ function createSkippableClock() {
 
 /** The services of the browser preview. Tests and the console reach them as `rowpadDevice`. */
 export async function createBrowserServices(): Promise<Omit<Services, 'createConnectorClient'>> {
+  // A rightward drag would otherwise be the browser's gesture for going back.
+  document.documentElement.style.overscrollBehavior = 'none';
   const clock = createSkippableClock();
   const services = {
     storage: keyValueStorage,

@@ -154,21 +154,6 @@ export class Phone {
     await this.tap(optionText);
   }
 
-  /** Signs on the open signature pad. */
-  sign() {
-    const stroke = [
-      [0.1, 0.7],
-      [0.2, 0.2],
-      [0.25, 0.75],
-      [0.35, 0.4],
-      [0.45, 0.7],
-      [0.55, 0.45],
-      [0.65, 0.65],
-      [0.9, 0.5],
-    ];
-    return this.drag(this.page.getByLabel('Signature area'), stroke);
-  }
-
   close() {
     return this.page.context().close();
   }
