@@ -8,16 +8,21 @@ import { ApiError } from '../http/ApiError';
 import type { ApiServices } from '../http/ApiServices';
 import { assertLicenceIsActive } from '../http/assertions';
 import { ROUTES } from '../http/routeDefinitions';
+import type { FormBinding } from '../records/FormBinding';
 import { decodeRowKey } from '../records/rowKey';
+import type { Source } from '../sources/Source';
 import { detectImageFormat, findImage } from './findImage';
 
-async function readStoredImage(services: ApiServices, { form, key, field }: AttachmentQuery) {
-  const { selection, readableColumns } = await services.catalog.getBinding(form);
+async function readStoredImage(
+  source: Source,
+  { selection, readableColumns }: FormBinding,
+  { form, key, field }: AttachmentQuery,
+) {
   if (readableColumns.get(field)?.dataType !== 'blob') {
     throw new ApiError('not_found', `form "${form}" has no blob field "${field}"`);
   }
   const rowKey = decodeRowKey(key, selection.keyColumns.length, 'key');
-  const blob = await services.dependencies.source.readBlob(selection, rowKey, field);
+  const blob = await source.readBlob(selection, rowKey, field);
   if (!blob) throw new ApiError('not_found', `no record has this key, or its "${field}" is null`);
   const image = findImage(Buffer.from(blob.buffer, blob.byteOffset, blob.byteLength));
   if (image) return image;
@@ -48,8 +53,10 @@ export function registerAttachmentRoutes(server: FastifyInstance, services: ApiS
 
     typedScope.route({
       ...ROUTES.downloadAttachment,
-      handler: async (request, reply) => {
-        const { format, bytes } = await readStoredImage(services, request.query);
+      handler: async ({ query }, reply) => {
+        const { format, bytes } = await services.catalog.withBinding(query.form, (binding) =>
+          readStoredImage(services.dependencies.source, binding, query),
+        );
         return reply.type(CONTENT_TYPE_BY_IMAGE_FORMAT[format]).send(bytes);
       },
     });

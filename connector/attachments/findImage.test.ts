@@ -7,7 +7,7 @@ import { describe, expect, it } from 'vitest';
 import { BMP_BYTES, createJpegBytes, PNG_BYTES, wrapInOleObject } from '../http/testing/images';
 import { detectImageFormat, findImage } from './findImage';
 
-const { SAMPLE_DATA_DIRECTORY } = process.env;
+const SAMPLE_DATA_DIRECTORY = process.env.SAMPLE_DATA_DIRECTORY;
 const IMAGES = [
   { format: 'jpg', bytes: createJpegBytes() },
   { format: 'png', bytes: PNG_BYTES },

@@ -9,7 +9,7 @@ const CHILD_BATCH_SIZE = 500;
 
 /** Deletes a row and the rows of its sub forms, to any depth, in one transaction. */
 export class CascadingDelete {
-  readonly changedTables = new Set<string>();
+  readonly childTables = new Set<string>();
   private readonly snapshot: CatalogSnapshot;
   private readonly transaction: SourceTransaction;
   /** Two sub forms may reach the same row, and their links may form a cycle. */
@@ -47,10 +47,10 @@ export class CascadingDelete {
       const childBinding = this.snapshot.getBinding(link.formId);
       for (const child of await this.lockChildren(link, row)) {
         await this.deleteRow(childBinding, child);
+        this.childTables.add(childBinding.table.name);
       }
     }
     await this.transaction.deleteRow(binding.selection, row.key);
-    this.changedTables.add(binding.table.name);
   }
 
   private async lockChildren(link: SubForm, parent: SourceRow): Promise<SourceRow[]> {

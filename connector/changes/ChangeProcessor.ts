@@ -6,6 +6,7 @@ import { compareText } from '@rowpad/protocol/values/compareValues';
 
 import { ApiError } from '../http/ApiError';
 import type { ApiServices } from '../http/ApiServices';
+import { assertLicenceIsActive } from '../http/assertions';
 import type { Device } from '../http/ServerDependencies';
 import { createRecord } from '../records/RecordReader';
 import { encodeRowKey } from '../records/rowKey';
@@ -99,9 +100,13 @@ export class ChangeProcessor {
       await this.deleteUploads(device, Object.values(request.values));
       return record;
     }
-    const change = await prepareChange(this.services, request, device);
+    const { dependencies, catalog, uploads } = this.services;
+    assertLicenceIsActive(dependencies.getLicenceStatus());
     try {
-      return await this.commitChange(change, payloadHash);
+      return await catalog.withSnapshot(async (snapshot) => {
+        const change = await prepareChange(uploads, snapshot, request, device);
+        return this.commitChange(change, payloadHash);
+      });
     } catch (error) {
       this.startRecovery();
       throw error;
@@ -109,14 +114,15 @@ export class ChangeProcessor {
   }
 
   private async commitChange(change: PreparedChange, payloadHash: string) {
-    const { intent, row, changedTables } = await this.writer.runTransaction(
+    const { intent, row, childTables } = await this.writer.runTransaction(
       { changeId: change.request.id, payloadHash },
       (transaction) => writeChange(this.services, transaction, change),
     );
-    const recordKey = intent.before ? encodeRowKey(intent.before.key) : undefined;
-    for (const table of changedTables) {
-      this.services.watcher.handleWrite(table, table === intent.table ? recordKey : undefined);
-    }
+    const [keyBefore, keyAfter] = [intent.before, intent.after].map((state) =>
+      state ? encodeRowKey(state.key) : undefined,
+    );
+    this.services.watcher.handleWrite({ table: intent.table, keyBefore, keyAfter });
+    for (const table of childTables) this.services.watcher.handleWrite({ table });
     await this.deleteUploads(change.device, change.attachmentIds);
     return row ? createRecord(change.binding, row, intent) : null;
   }

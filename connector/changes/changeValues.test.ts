@@ -32,6 +32,18 @@ describeEachEngine('a refused value', (engine) => {
   });
 });
 
+describeEachEngine('a change queued before a column was dropped', (engine) => {
+  it.each([
+    [{ reference: 'B-1' }, { status: 200 }],
+    [{ reference: 'B-1', quantity: '2' }, createRefusal('unknown_field', 'quantity')],
+  ])('with %j gets %j', async (values, expectedResponse) => {
+    const { client, database } = await startTestConnector({ engine });
+    await client.getPage();
+    await database.execute('ALTER TABLE orders DROP COLUMN quantity');
+    expect(await client.sendChange(createInsert(values))).toMatchObject(expectedResponse);
+  });
+});
+
 describeEachEngine('a control of another type than its column', (engine) => {
   it.each([
     ['INTEGER', { type: 'checkbox', dataType: 'bool' }, true, '1'],

@@ -3,8 +3,6 @@ import type { FieldValues } from '@rowpad/protocol/record';
 
 import type { UploadStore } from '../attachments/UploadStore';
 import { ApiError } from '../http/ApiError';
-import type { ApiServices } from '../http/ApiServices';
-import { assertLicenceIsActive } from '../http/assertions';
 import type { Device } from '../http/ServerDependencies';
 import type { FormBinding } from '../records/FormBinding';
 import type { CatalogSnapshot } from '../records/FormCatalog';
@@ -53,12 +51,11 @@ async function readImageValues(
 }
 
 export async function prepareChange(
-  { dependencies, catalog, uploads }: ApiServices,
+  uploads: UploadStore,
+  snapshot: CatalogSnapshot,
   request: ChangeRequest,
   device: Device,
 ): Promise<PreparedChange> {
-  assertLicenceIsActive(dependencies.getLicenceStatus());
-  const snapshot = await catalog.getSnapshot();
   const binding = snapshot.getBinding(request.formId);
   const key = parseKey(binding, request);
   if (binding.isReadOnly) throw new ApiError('read_only', `form "${request.formId}" is read-only`);

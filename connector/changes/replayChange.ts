@@ -13,13 +13,14 @@ async function readCurrentRecord(
   { table, keyColumns }: Intent,
   state: RowState | null,
 ): Promise<FormRecord | null> {
-  const snapshot = await catalog.getSnapshot();
-  if (!state || !snapshot.forms.some((form) => form.id === formId && form.table === table)) {
+  const { forms } = await catalog.getSnapshot();
+  if (!state || !forms.some((form) => form.id === formId && form.table === table)) {
     return null;
   }
-  const binding = snapshot.getBinding(formId);
-  const hasSameKey = String(binding.selection.keyColumns) === String(keyColumns);
-  return hasSameKey ? reader.readRecord(binding, state.key) : null;
+  return catalog.withBinding(formId, async (binding) => {
+    const hasSameKey = String(binding.selection.keyColumns) === String(keyColumns);
+    return hasSameKey ? reader.readRecord(binding, state.key) : null;
+  });
 }
 
 /**

@@ -2,6 +2,7 @@ import { ApiError } from '../http/ApiError';
 import type { ApiServices } from '../http/ApiServices';
 import { createStampValues } from '../records/stamps';
 import type { SourceRow, SourceTransaction } from '../sources/Source';
+import { assertParentsExist } from './assertParentsExist';
 import { CascadingDelete } from './CascadingDelete';
 import { createColumnValues } from './changeValues';
 import type { Intent, RowState } from './Intent';
@@ -11,7 +12,8 @@ interface WriteResult {
   intent: Intent;
   /** The row as stored; undefined after a delete. */
   row: SourceRow | undefined;
-  changedTables: Iterable<string>;
+  /** The tables from which a delete removed child rows. */
+  childTables: Iterable<string>;
 }
 
 function getRowState(row: SourceRow | undefined): RowState | null {
@@ -20,12 +22,14 @@ function getRowState(row: SourceRow | undefined): RowState | null {
 
 async function storeValues(
   transaction: SourceTransaction,
-  { binding, device, values, imageValues }: PreparedChange,
+  { snapshot, binding, device, values, imageValues }: PreparedChange,
   lockedRow: SourceRow | undefined,
   now: Date,
 ): Promise<SourceRow> {
+  const columnValues = createColumnValues(binding, lockedRow?.values ?? null, values);
+  await assertParentsExist(transaction, snapshot, binding, columnValues);
   const writeValues = {
-    ...createColumnValues(binding, lockedRow?.values ?? null, values),
+    ...columnValues,
     ...imageValues,
     ...createStampValues(binding.stampColumns, now, device.user),
   };
@@ -76,5 +80,5 @@ export async function writeChange(
     updatedAt: now.toISOString(),
     updatedBy: change.device.user,
   };
-  return { intent, row, changedTables: row ? [table] : cascade.changedTables };
+  return { intent, row, childTables: cascade.childTables };
 }

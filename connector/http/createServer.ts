@@ -49,7 +49,6 @@ export async function createServer(
     registerAttachmentRoutes(scope, services);
   });
 
-  server.addHook('onError', async (_request, _reply, error) => catalog.handleError(error));
   server.addHook('onReady', async () => processor.startRecovery());
   server.addHook('preClose', async () => watcher.close());
   server.addHook('onClose', async () => {

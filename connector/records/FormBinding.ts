@@ -37,7 +37,8 @@ export class FormBinding {
   readonly selection: RowSelection;
   readonly readableColumns: ReadonlyMap<string, ColumnSchema>;
   readonly writableFields: ReadonlySet<string>;
-  readonly filterFields: ReadonlySet<string>;
+  /** The `childField` of each sub form whose child this form is. */
+  readonly linkFields: ReadonlySet<string>;
   readonly searchColumns: string[];
   readonly stampColumns: StampColumns;
   readonly controlsByField: ReadonlyMap<string, Control>;
@@ -62,7 +63,7 @@ export class FormBinding {
     this.table = table;
     this.readableColumns = new Map(columns.map((column) => [column.name, column]));
     this.writableFields = new Set(getWritableFields(form, forms));
-    this.filterFields = new Set(findParentLinks(form, forms).map((link) => link.childField));
+    this.linkFields = new Set(findParentLinks(form, forms).map((link) => link.childField));
     this.controlsByField = indexControlsByField(form);
     this.lookupsByControlId = bindLookups(form, table, tablesByName);
     this.searchColumns = form.listColumns.filter((field) => this.isShownAsText(field));

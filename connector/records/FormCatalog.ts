@@ -54,13 +54,23 @@ export class FormCatalog {
     return this.snapshot;
   }
 
-  async getBinding(formId: string): Promise<FormBinding> {
-    return (await this.getSnapshot()).getBinding(formId);
+  /** Runs `work`, and once more on the live schema if a table or column has since been dropped. */
+  async withSnapshot<Result>(
+    work: (snapshot: CatalogSnapshot) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await work(await this.getSnapshot());
+    } catch (error) {
+      if (!(error instanceof SourceError && error.code === 'unknown_field')) throw error;
+      return work(await this.reload());
+    }
   }
 
-  /** Drops the snapshot if `error` shows that the schema has changed. */
-  handleError(error: unknown): void {
-    if (error instanceof SourceError && error.code === 'unknown_field') this.snapshot = undefined;
+  withBinding<Result>(
+    formId: string,
+    work: (binding: FormBinding) => Promise<Result>,
+  ): Promise<Result> {
+    return this.withSnapshot((snapshot) => work(snapshot.getBinding(formId)));
   }
 
   private async loadSnapshot(): Promise<CatalogSnapshot> {

@@ -1,7 +1,8 @@
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startTestConnector } from '../http/testing/startTestConnector';
 import { describeEachEngine } from '../http/testing/describeEachEngine';
+import { PageWatcher } from './PageWatcher';
 
 /** Starts a connector on which Ana's request for the first page is being held. */
 async function startWithHeldRequest({ signal, ...options } = {}) {
@@ -81,4 +82,45 @@ it('does not count a held request whose client has left', async () => {
   await expect(heldResponse).rejects.toThrow();
   const getStatus = async () => (await client.watchPage(page, {}, { waitSeconds: 1 })).status;
   await expect.poll(getStatus, { timeout: 8000 }).toBe(304);
+});
+
+describe('a page of orders that shows record 1', () => {
+  async function countReadsAfterWrite(query, write) {
+    vi.useFakeTimers();
+    onTestFinished(() => vi.useRealTimers());
+    const selection = { table: 'orders', lookups: [{ table: 'customers' }] };
+    const readPage = vi.fn(async () => ({ etag: 'v1', recordKeys: ['1'] }));
+    const catalog = {
+      getSnapshot: async () => ({ getBinding: () => ({ selection }) }),
+      withBinding: (_formId, work) => work({ selection }),
+    };
+    const watcher = new PageWatcher(catalog, { readPage }, 1);
+    const { signal } = new AbortController();
+    void watcher.waitForChange({ pageRequest: query, etag: 'v1', timeoutMs: 10_000, signal });
+    await vi.advanceTimersByTimeAsync(0);
+    readPage.mockClear();
+    watcher.handleWrite({ table: 'orders', ...write });
+    await vi.advanceTimersByTimeAsync(0);
+    return readPage.mock.calls.length;
+  }
+
+  it.each([
+    [{}, { keyBefore: '1', keyAfter: '1' }],
+    [{}, { keyAfter: '2' }],
+    [{}, { keyBefore: '2' }],
+    [{}, { table: 'customers', keyBefore: '2', keyAfter: '2' }],
+    [{ q: 'a' }, { keyBefore: '2', keyAfter: '2' }],
+    [{ filterField: 'customer_id' }, { keyBefore: '2', keyAfter: '2' }],
+    [{ key: '1' }, {}],
+  ])('with the query %j is reread at once after %j', async (query, write) => {
+    expect(await countReadsAfterWrite(query, write)).toBe(1);
+  });
+
+  it.each([
+    [{}, { keyBefore: '2', keyAfter: '2' }],
+    [{}, { table: 'lines', keyBefore: '1' }],
+    [{ key: '1' }, { keyAfter: '2' }],
+  ])('with the query %j is not reread after %j', async (query, write) => {
+    expect(await countReadsAfterWrite(query, write)).toBe(0);
+  });
 });

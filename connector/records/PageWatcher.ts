@@ -11,8 +11,16 @@ const MAX_CONCURRENT_SEARCH_POLLS = 1;
 /** A page outlives its last request, so that the device's next one finds it with its schedule. */
 const IDLE_PAGE_TIMEOUT_MS = 2_000;
 
+/** An insert has no `keyBefore` and a delete no `keyAfter`. Deleted children have neither. */
+interface TableWrite {
+  table: string;
+  keyBefore?: string;
+  keyAfter?: string;
+}
+
 interface WatchEntry {
   page: WatchedPage;
+  pageRequest: PageRequest;
   table: string;
   lookupTables: string[];
   requestCount: number;
@@ -26,6 +34,15 @@ interface WatchRequest {
   timeoutMs: number;
   /** Aborts when the client leaves. */
   signal: AbortSignal;
+}
+
+/** Whether a write to a row that is not on the page can add a row to it or remove one. */
+function canChangeMembership(pageRequest: PageRequest, write: TableWrite): boolean {
+  const { key, q, filterField } = pageRequest;
+  const { keyBefore, keyAfter } = write;
+  if (keyBefore === undefined && keyAfter === undefined) return true;
+  if (key !== undefined) return key === keyAfter;
+  return keyBefore !== keyAfter || Boolean(q) || filterField !== undefined;
 }
 
 /** Holds requests for pages until those pages change. */
@@ -48,12 +65,13 @@ export class PageWatcher {
 
   /** Resolves with the changed page, or with undefined if it did not change in time. */
   async waitForChange(request: WatchRequest): Promise<SerializedPage | undefined> {
-    const { selection } = await this.catalog.getBinding(request.pageRequest.form);
+    const { selection } = (await this.catalog.getSnapshot()).getBinding(request.pageRequest.form);
     if (this.isClosed || request.signal.aborted) return undefined;
     const releasers = this.getDeviceReleasers(request.deviceId);
     const query = JSON.stringify(request.pageRequest);
     const entry = this.entriesByQuery.get(query) ?? {
       page: this.createPage(request.pageRequest),
+      pageRequest: request.pageRequest,
       table: selection.table,
       lookupTables: selection.lookups.map(({ table }) => table),
       requestCount: 0,
@@ -75,11 +93,17 @@ export class PageWatcher {
     }
   }
 
-  /** Rereads the pages that a write to `table` may have changed. */
-  handleWrite(table: string, recordKey?: string): void {
-    for (const entry of this.entriesByQuery.values()) {
-      if (entry.table === table) entry.page.handleWrite(recordKey);
-      else if (entry.lookupTables.includes(table)) entry.page.handleWrite(undefined);
+  /** Rereads the pages that `write` may have changed. */
+  handleWrite(write: TableWrite): void {
+    const { keyBefore } = write;
+    for (const { page, pageRequest, table, lookupTables } of this.entriesByQuery.values()) {
+      const isSameTable = table === write.table;
+      const isShown = isSameTable && keyBefore !== undefined && page.mayShowRecord(keyBefore);
+      const isAffected =
+        isShown ||
+        (isSameTable && canChangeMembership(pageRequest, write)) ||
+        lookupTables.includes(write.table);
+      if (isAffected) page.handleWrite({ isUrgent: isShown });
     }
   }
 
@@ -100,10 +124,10 @@ export class PageWatcher {
   }
 
   private createPage(pageRequest: PageRequest): WatchedPage {
-    const readPage = async (signal: AbortSignal) => {
-      const binding = await this.catalog.getBinding(pageRequest.form);
-      return this.reader.readPage(binding, pageRequest, pageRequest.q ? signal : undefined);
-    };
+    const readPage = (signal: AbortSignal) =>
+      this.catalog.withBinding(pageRequest.form, (binding) =>
+        this.reader.readPage(binding, pageRequest, pageRequest.q ? signal : undefined),
+      );
     return new WatchedPage(readPage, pageRequest.q ? this.limitSearchPolls : this.limitPolls);
   }
 

@@ -6,11 +6,11 @@ import { WatchedPage } from './WatchedPage';
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-/** A page that shows record 1 and takes `readDurationMs` of fake time to read. */
+/** A page that takes `readDurationMs` of fake time to read. */
 function createWatchedPage(readDurationMs = 0, limitConcurrency = pLimit(1)) {
   const stored = { etag: 'v1' };
   const readPage = vi.fn(async () => {
-    const page = { etag: stored.etag, recordKeys: ['1'] };
+    const page = { etag: stored.etag };
     if (readDurationMs > 0) await new Promise((resolve) => setTimeout(resolve, readDurationMs));
     return page;
   });
@@ -32,24 +32,24 @@ it('shares each poll among its requests', async () => {
   expect(readPage).toHaveBeenCalledTimes(5);
 });
 
-it.each([['1'], ['2'], [undefined]])('rereads at once after a write to record %s', async (key) => {
+it.each([true, false])('rereads at once after a write (isUrgent: %s)', async (isUrgent) => {
   const { page, stored, watch } = createWatchedPage();
   const onSettled = watch();
   await vi.advanceTimersByTimeAsync(0);
   stored.etag = 'v2';
-  page.handleWrite(key);
+  page.handleWrite({ isUrgent });
   await vi.advanceTimersByTimeAsync(0);
   expect(onSettled).toHaveBeenCalledWith(expect.objectContaining({ etag: 'v2' }));
 });
 
-it('rereads a page that shows the written record ahead of queued polls', async () => {
+it('runs an urgent read ahead of queued polls', async () => {
   const limitConcurrency = pLimit(1);
   void limitConcurrency(() => new Promise(() => {}));
   const { page, stored, watch } = createWatchedPage(0, limitConcurrency);
   const onSettled = watch();
   await vi.advanceTimersByTimeAsync(0);
   stored.etag = 'v2';
-  page.handleWrite('1');
+  page.handleWrite({ isUrgent: true });
   await vi.advanceTimersByTimeAsync(0);
   expect(onSettled).toHaveBeenCalledOnce();
 });
@@ -58,7 +58,7 @@ it('notices a write that commits during a read', async () => {
   const { page, stored, watch } = createWatchedPage(10);
   const onSettled = watch();
   stored.etag = 'v2';
-  page.handleWrite('1');
+  page.handleWrite({ isUrgent: true });
   await vi.advanceTimersByTimeAsync(25);
   expect(onSettled).toHaveBeenCalledWith(expect.objectContaining({ etag: 'v2' }));
 });
@@ -77,7 +77,7 @@ it('reads a one-second query every 11 seconds, however often its table is writte
   watch();
   for (let second = 0; second < 30; second += 1) {
     await vi.advanceTimersByTimeAsync(1000);
-    page.handleWrite('1');
+    page.handleWrite({ isUrgent: true });
   }
   expect(readPage).toHaveBeenCalledTimes(3);
 });

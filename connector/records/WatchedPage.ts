@@ -23,6 +23,7 @@ export class WatchedPage {
   private readonly heldRequests = new Set<HeldRequest>();
   private readonly read = coalesceCalls(() => this.readAndNotify());
   private latestPage: SerializedPage | undefined;
+  private latestRecordKeys = new Set<string>();
   private lastReadDurationMs = Infinity;
   private costMs = 0;
   private pollTimer: NodeJS.Timeout | undefined;
@@ -56,11 +57,15 @@ export class WatchedPage {
     });
   }
 
-  /** A page that shows the written record skips the queue of pages that only may have changed. */
-  handleWrite(recordKey: string | undefined): void {
+  /** True also while nothing has been read, since the first read may precede the write. */
+  mayShowRecord(recordKey: string): boolean {
+    return this.latestPage === undefined || this.latestRecordKeys.has(recordKey);
+  }
+
+  /** An urgent read skips the queue of polls and of pages that only may have changed. */
+  handleWrite({ isUrgent }: { isUrgent: boolean }): void {
     if (this.costMs > SLOW_READ_MS) return;
-    const isShown = recordKey !== undefined && this.latestPage?.recordKeys.includes(recordKey);
-    if (isShown && this.heldRequests.size > 0) void this.readForHeldRequests();
+    if (isUrgent && this.heldRequests.size > 0) void this.readForHeldRequests();
     else this.queueRead();
   }
 
@@ -93,6 +98,7 @@ export class WatchedPage {
       const page = await this.readPage(this.abortController.signal);
       if (page.etag !== this.latestPage?.etag) {
         this.latestPage = page;
+        this.latestRecordKeys = new Set(page.recordKeys);
         this.releaseRequests((request) => request.resolve(page));
       }
       this.schedulePoll(performance.now() - startTime);

@@ -31,7 +31,7 @@ function createFilter(binding: FormBinding, request: PageRequest): RowQuery['fil
   if (filterField === undefined || filterValue === undefined) {
     throw new ApiError('malformed_request', 'filterField and filterValue must be given together');
   }
-  if (!binding.filterFields.has(filterField)) {
+  if (!binding.linkFields.has(filterField)) {
     throw new ApiError(
       'malformed_request',
       `filterField "${filterField}" is not the childField of a sub form of form "${request.form}"`,

@@ -33,10 +33,12 @@ async function sendRecordPage(
   const etag = ENTITY_TAG_PATTERN.exec(request.headers['if-none-match'] ?? '')?.[0];
   const timeoutMs = etag === undefined ? 0 : getWaitMs(request);
 
-  async function readPage() {
+  function readPage() {
     // Only a search can scan the table, so only a search is worth cancelling.
     const signal = pageRequest.q ? createDisconnectSignal(reply) : undefined;
-    return reader.readPage(await catalog.getBinding(pageRequest.form), pageRequest, signal);
+    return catalog.withBinding(pageRequest.form, (binding) =>
+      reader.readPage(binding, pageRequest, signal),
+    );
   }
 
   async function waitForPage(etag: string) {
@@ -62,10 +64,11 @@ export function registerRecordRoutes(server: FastifyInstance, services: ApiServi
 
   server.withTypeProvider<ZodTypeProvider>().route({
     ...ROUTES.listLookupOptions,
-    handler: async ({ query }, reply) => {
+    handler: ({ query }, reply) => {
       const signal = createDisconnectSignal(reply);
-      const binding = await services.catalog.getBinding(query.form);
-      return services.reader.readLookupPage(binding, query, signal);
+      return services.catalog.withBinding(query.form, (binding) =>
+        services.reader.readLookupPage(binding, query, signal),
+      );
     },
   });
 }
