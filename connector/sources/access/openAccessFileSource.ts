@@ -12,6 +12,8 @@ import { readForeignKeys } from './readForeignKeys';
 
 const MAX_ACCESS_BYTES = 500 * 2 ** 20;
 const ROW_BATCH_SIZE = 5_000;
+/** Logs of Access itself, and deleted tables that it keeps until the file is compacted. */
+const INTERNAL_TABLE_PATTERN = /^(?:MSys|~TMP)/;
 
 type AccessRow = Record<string, Value>;
 
@@ -57,7 +59,9 @@ async function parseAccessDocument(bytes: Buffer): Promise<FileDocument> {
   try {
     const reader = new MDBReader(bytes);
     const tables: FileTable[] = [];
-    for (const name of reader.getTableNames()) tables.push(await readTable(reader, name));
+    for (const name of reader.getTableNames()) {
+      if (!INTERNAL_TABLE_PATTERN.test(name)) tables.push(await readTable(reader, name));
+    }
     return { tables };
   } catch (error) {
     throw new FileContentError(

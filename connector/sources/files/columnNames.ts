@@ -27,6 +27,10 @@ export function isTextName(columnName: string): boolean {
   return CODE_PATTERN.test(words) || FREE_TEXT_PATTERN.test(words);
 }
 
+export function isDateName(columnName: string): boolean {
+  return /^date of |(?:^| )date$/.test(splitWords(columnName));
+}
+
 /** `id`, or `order_id` in the table `Orders`. */
 export function isOwnIdName(columnName: string, tableName: string): boolean {
   const words = splitWords(columnName);

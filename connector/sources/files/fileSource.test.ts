@@ -13,6 +13,7 @@ import { dirname, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { openSource } from '../openSource';
+import { openFileSource } from './openFileSource';
 import { createTestFile, openCsv, openTable } from './testing/testFiles';
 
 const TEXT = 'Id,Name,Qty\n1,Bolt,5\n2,Nut,6\n';
@@ -99,6 +100,15 @@ describe('column types of a file source', () => {
     expect((await items.insertRow({ Shelf: '12b' })).values.Shelf).toBe('12b');
   });
 
+  it('refuses a first value that would be ambiguous after a restart', async () => {
+    const items = await openCsv('Id,Shelf\n1,\n');
+    await expect(items.updateRow(['1'], { Shelf: '01/02/2027' })).rejects.toThrow(/--date-order/);
+  });
+
+  it('types an empty column by its name', async () => {
+    expect((await openCsv('Id,Due date,Shelf\n')).dataTypes).toEqual(['int', 'date', 'string']);
+  });
+
   it('keeps a column of numbers when the desktop types a note into it', async () => {
     const items = await openCsv(TEXT);
     writeFileSync(items.path, `${TEXT}3,Pin,about 7\n`);
@@ -176,6 +186,16 @@ describe('a file source', () => {
     symlinkSync('items.csv', linkPath);
     await (await openTable(await openSource(linkPath))).deleteRow('1');
     expect(lstatSync(linkPath).isSymbolicLink()).toBe(true);
+  });
+
+  it('serves the bytes of a blob through readBlob', async () => {
+    const bytes = Uint8Array.of(1, 2, 3);
+    const { schema, selection, path } = await openCsv(TEXT);
+    const rows = [{ rowNumber: 1, values: ['1', 'digest', null], blobs: new Map([[1, bytes]]) }];
+    const parseDocument = async () => ({ tables: [{ schema, rows, rowNoun: 'row' }] });
+    const source = await openFileSource(path, { maxFileBytes: 100, parseDocument });
+    expect(await source.readBlob(selection, ['1'], 'Name')).toBe(bytes);
+    expect(await source.readBlob(selection, ['1'], 'Qty')).toBeNull();
   });
 
   it('stops a scan when its signal aborts', async () => {

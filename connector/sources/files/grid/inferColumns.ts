@@ -66,17 +66,18 @@ export async function inferColumns(
 ): Promise<{ columns: GridColumn[]; schemas: ColumnSchema[] }> {
   const { grid, previousSchema } = context;
   const typedColumns: TypedColumn[] = [];
+  const restartColumns: TypedColumn[] = [];
   for (const { name, position } of namedPositions) {
     const profile = await profileColumn(rows, position);
-    const dataType = inferDataType({
-      name,
-      profile,
-      hasNativeTypes: grid.hasNativeTypes,
-      previousType: previousSchema?.columns.find((column) => column.name === name)?.dataType,
-      formattedType: grid.getFormattedType?.(firstDataRowNumber, position),
-    });
+    const formattedType = grid.getFormattedType?.(firstDataRowNumber, position);
+    const evidence = { name, profile, formattedType, hasNativeTypes: grid.hasNativeTypes };
+    const previousType = previousSchema?.columns.find((column) => column.name === name)?.dataType;
+    const dataType = inferDataType({ ...evidence, previousType });
     typedColumns.push({ name, position, profile, dataType });
+    restartColumns.push({ name, position, profile, dataType: inferDataType(evidence) });
   }
+  // An ambiguity that a retained type hides would otherwise surface at the next restart.
+  for (const column of restartColumns) createFormat(context, column, restartColumns);
   return {
     columns: typedColumns.map((column) => ({
       position: column.position,

@@ -1,6 +1,6 @@
 import type { DataType } from '@rowpad/protocol/form';
 
-import { isNumberingName, isTextName } from '../columnNames';
+import { isDateName, isNumberingName, isTextName } from '../columnNames';
 import type { ColumnProfile } from './profileColumn';
 
 export type GridDataType = Exclude<DataType, 'blob'>;
@@ -15,7 +15,7 @@ export interface ColumnEvidence {
   profile: ColumnProfile;
   hasNativeTypes: boolean;
   /** The column's type at the last parse. */
-  previousType: DataType | undefined;
+  previousType?: DataType;
   /** The type that its cell formatting calls for. */
   formattedType: GridDataType | undefined;
 }
@@ -24,7 +24,9 @@ function inferEmptyColumnType({ name, profile, previousType, formattedType }: Co
   if (previousType && previousType !== 'blob') return previousType;
   if (profile.counts.missing > 0 || isTextName(name)) return 'string';
   if (/^id$/i.test(name)) return 'int';
-  return formattedType ?? (profile.formulaCount > 0 ? 'decimal' : 'string');
+  if (formattedType) return formattedType;
+  if (isDateName(name)) return 'date';
+  return profile.formulaCount > 0 ? 'decimal' : 'string';
 }
 
 function inferNumberType({ name, profile, hasNativeTypes, previousType }: ColumnEvidence) {
