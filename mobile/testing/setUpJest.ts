@@ -13,14 +13,19 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Lists and toasts update on real timers, which can fire between two steps of a test.
-const TIMER_WARNING_PATTERN = /not wrapped in act/;
+const IGNORED_WARNING_PATTERNS = [
+  // Lists and toasts update on real timers, which can fire between two steps of a test.
+  /not wrapped in act/,
+  // react-native-dropdown-picker imports it for a modal mode that the app does not use.
+  /SafeAreaView has been deprecated/,
+];
 
 // Any other warning from React or React Native fails the test that caused it.
 const warnings = [];
 for (const method of ['warn', 'error']) {
-  console[method] = (...parameters) => warnings.push(format(...parameters));
+  console[method] = (...parameters) => {
+    const warning = format(...parameters);
+    if (!IGNORED_WARNING_PATTERNS.some((pattern) => pattern.test(warning))) warnings.push(warning);
+  };
 }
-afterEach(() => {
-  expect(warnings.splice(0).filter((warning) => !TIMER_WARNING_PATTERN.test(warning))).toEqual([]);
-});
+afterEach(() => expect(warnings.splice(0)).toEqual([]));

@@ -9,6 +9,7 @@ import { refreshQuery } from '@/components/ui/useRefreshControl';
 import { useFormatter } from '@/context/FormatterContext';
 import type { Draft } from '@/models/RecordEdit';
 import { useConnection } from '@/store/useConnection';
+import { useFocusedQueue } from '@/store/useFocusedQueue';
 import { TIME_AGO_INTERVAL_MS, useNow } from '@/store/useNow';
 import { useSession } from '@/store/useSession';
 import { text } from '@/text';
@@ -23,7 +24,7 @@ export function useFormsScreen(connectionId: string) {
   const session = useSession(connectionId);
   const formsState = useStore(session.forms.store);
   const drafts = useStore(session.drafts, (state) => state.drafts);
-  const changes = useStore(session.queue, (queue) => queue.changes);
+  const { changes } = useFocusedQueue(session);
   const [search, setSearch] = useState('');
   const listedForms = useMemo(() => getListedForms(formsState.data ?? []), [formsState.data]);
   const foldedSearch = foldSearchText(search.trim());

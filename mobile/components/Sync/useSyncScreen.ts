@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useRootNavigation } from '@/app/useRootNavigation';
 import { runStorageCommand } from '@/components/ui/runStorageCommand';
@@ -8,6 +7,7 @@ import { useFormatter } from '@/context/FormatterContext';
 import { describeErrorCode } from '@/format/describeError';
 import type { ChangeSummary } from '@/models/ChangeSummary';
 import { useConnection } from '@/store/useConnection';
+import { useFocusedQueue } from '@/store/useFocusedQueue';
 import { useForms } from '@/store/useForms';
 import { TIME_AGO_INTERVAL_MS, useNow } from '@/store/useNow';
 import { useSession } from '@/store/useSession';
@@ -29,7 +29,7 @@ export function useSyncScreen(connectionId: string) {
   const connection = useConnection(connectionId);
   const session = useSession(connectionId);
   const forms = useForms(session);
-  const queue = useStore(session.queue);
+  const queue = useFocusedQueue(session);
   const [isSyncing, setIsSyncing] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const groups = useMemo(() => groupChanges(queue.changes), [queue.changes]);

@@ -48,7 +48,13 @@ function ToastCard({
   const styles = useStyles(createStyles);
   if (!title) return null;
   return (
-    <Pressable role="alert" aria-hidden={!isVisible} onPress={() => hide()} style={styles.card}>
+    <Pressable
+      testID="toast"
+      role="alert"
+      aria-hidden={!isVisible}
+      onPress={() => hide()}
+      style={styles.card}
+    >
       <IconTile icon={TONE_ICONS[tone]} tone={tone} size={40} />
       <View style={styles.texts}>
         <AppText variant="cardTitle">{title}</AppText>
