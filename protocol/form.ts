@@ -8,7 +8,7 @@ const boundSchema = z.union([z.string(), z.number()]);
 
 const dataTypeSchema = z.enum(['string', 'int', 'decimal', 'date', 'datetime', 'bool', 'blob']);
 
-export const lookupSchema = z.object({
+const lookupSchema = z.object({
   table: nameSchema,
   valueField: nameSchema,
   textField: nameSchema,
@@ -70,7 +70,7 @@ export const controlSchema = z.object({
   pageIndex: z.int().min(0).default(0),
 });
 
-export const subFormSchema = z.object({
+const subFormSchema = z.object({
   id: nameSchema.describe('The name that formulas use: [id.Field].'),
   formId: nameSchema,
   parentField: nameSchema,

@@ -1,6 +1,6 @@
 export type ArithmeticOperator = '+' | '-' | '*' | '/';
 export type ComparisonOperator = '=' | '<>' | '<' | '<=' | '>' | '>=';
-export type LogicalOperator = 'AND' | 'OR';
+type LogicalOperator = 'AND' | 'OR';
 export type AggregateFunction = 'SUM' | 'AVG' | 'COUNT';
 
 export type Expression = { position: number } & (
