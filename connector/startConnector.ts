@@ -128,7 +128,8 @@ async function startServer(options: ConnectorOptions, addCleanup: AddCleanup): P
       intervalMs: STATE_SAVE_INTERVAL_MS,
       run() {
         devices.saveContactTimes();
-        return [getLicenceWarning(getLicenceStatus()) ?? []].flat();
+        const warning = getLicenceWarning(getLicenceStatus());
+        return warning ? [warning] : [];
       },
     },
   ];

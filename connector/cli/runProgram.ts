@@ -45,6 +45,7 @@ export async function runProgram(
  * other script name that variable was inherited, and does not apply.
  */
 export function createPathResolver(scriptName: string): (path: string) => string {
-  const { npm_lifecycle_event: runningScript, INIT_CWD: userDirectory = '' } = process.env;
-  return (path) => resolve(runningScript === scriptName ? userDirectory : '', path);
+  const isOwnScript = process.env.npm_lifecycle_event === scriptName;
+  const userDirectory = (isOwnScript && process.env.INIT_CWD) || process.cwd();
+  return (path) => resolve(userDirectory, path);
 }

@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { StateDatabase } from '../state/openStateDatabase';
 
-export const EVALUATION_DAY_COUNT = 10;
+const EVALUATION_DAY_COUNT = 10;
 const EVALUATION_DURATION_MS = EVALUATION_DAY_COUNT * millisecondsInDay;
 const SAVE_INTERVAL_MS = millisecondsInMinute;
 

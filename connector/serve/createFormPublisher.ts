@@ -7,11 +7,13 @@ import type { Source } from '../sources/Source';
 import type { PeriodicTask } from './runPeriodically';
 
 const FILE_POLL_INTERVAL_MS = 1_000;
-const SCHEMA_POLL_INTERVAL_MS = 15_000;
+/** Reading the schema loads the source and resets its caches, so it is rare. */
+const SCHEMA_POLL_INTERVAL_MS = 5 * 60_000;
+const RETRY_INTERVAL_MS = 10_000;
 
 /**
  * Publishes form files that were edited in place, and follows changes of the source's schema. A run
- * that fails, as when the source is down, is repeated at the next interval.
+ * that fails, as when the source is down, is repeated until it succeeds.
  */
 export function createFormPublisher(store: FormStore, source: Source): PeriodicTask {
   let published = { fileFingerprint: '', schemaText: '', problems: [] as string[] };
@@ -33,5 +35,5 @@ export function createFormPublisher(store: FormStore, source: Source): PeriodicT
     return published.problems;
   }
 
-  return { intervalMs: FILE_POLL_INTERVAL_MS, run };
+  return { intervalMs: FILE_POLL_INTERVAL_MS, retryIntervalMs: RETRY_INTERVAL_MS, run };
 }

@@ -4,6 +4,8 @@ import { getErrorMessage } from '../state/errors';
 
 export interface PeriodicTask {
   intervalMs: number;
+  /** The wait after `run` throws. Defaults to `intervalMs`. */
+  retryIntervalMs?: number;
   /** Returns the problems that hold at present. */
   run(): string[] | Promise<string[]>;
 }
@@ -13,11 +15,12 @@ interface TaskLog {
   warn(message: string): void;
 }
 
-async function runTask(task: PeriodicTask): Promise<string[]> {
+async function runTask(task: PeriodicTask): Promise<{ problems: Set<string>; waitMs: number }> {
+  const { intervalMs, retryIntervalMs = intervalMs } = task;
   try {
-    return await task.run();
+    return { problems: new Set(await task.run()), waitMs: intervalMs };
   } catch (error) {
-    return [getErrorMessage(error)];
+    return { problems: new Set([getErrorMessage(error)]), waitMs: retryIntervalMs };
   }
 }
 
@@ -32,7 +35,7 @@ export async function runPeriodically(
 ): Promise<void> {
   let knownProblems = new Set<string>();
   while (!signal.aborted) {
-    const problems = new Set(await runTask(task));
+    const { problems, waitMs } = await runTask(task);
     if (signal.aborted) return;
 
     for (const problem of problems) if (!knownProblems.has(problem)) log.warn(problem);
@@ -40,6 +43,6 @@ export async function runPeriodically(
       log.info(`Resolved: ${[...knownProblems].join('; ')}`);
     }
     knownProblems = problems;
-    await sleep(task.intervalMs, undefined, { signal }).catch(() => undefined);
+    await sleep(waitMs, undefined, { signal }).catch(() => undefined);
   }
 }

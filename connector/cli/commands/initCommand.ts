@@ -2,7 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { Option, type Command } from 'commander';
 
-import { hasCertificates } from '../../certificates/certificateFiles';
+import {
+  hasCertificates,
+  isValidForHost,
+  readCertificates,
+} from '../../certificates/certificateFiles';
 import { describeLicence } from '../../licence/describeLicence';
 import { describeSource, isFileSource } from '../../sources/openSource';
 import type { SourceOptions, TableSchema } from '../../sources/Source';
@@ -38,15 +42,12 @@ function describeTables(tables: TableSchema[]): string {
 }
 
 /** A new certificate must be installed on every phone, so one that covers the hosts is kept. */
-async function updateCertificates(
-  context: CommandContext,
-  hosts: string[],
-  previousHosts: string[] = [],
-): Promise<void> {
-  const hadCertificates = hasCertificates(context.getDataDirectory());
-  if (hadCertificates && hosts.every((host) => previousHosts.includes(host))) return;
+async function updateCertificates(context: CommandContext, hosts: string[]): Promise<void> {
+  const dataDirectory = context.getDataDirectory();
+  const current = hasCertificates(dataDirectory) ? readCertificates(dataDirectory).server : null;
+  if (current && hosts.every((host) => isValidForHost(current, host))) return;
   await createCertificates(context, hosts);
-  if (hadCertificates) context.terminal.printWarning(REINSTALL_NOTICE);
+  if (current) context.terminal.printWarning(REINSTALL_NOTICE);
 }
 
 function getNextStep(context: CommandContext, current: Configuration, previous?: Configuration) {
@@ -68,7 +69,7 @@ async function runInit(context: CommandContext, options: InitOptions): Promise<v
     hosts,
     now: context.getNow(),
   });
-  await updateCertificates(context, configuration.hosts, previousConfiguration?.hosts);
+  await updateCertificates(context, configuration.hosts);
 
   const { terminal } = context;
   terminal.printLine(`Linked ${describeSource(configuration.source)}`);

@@ -17,7 +17,7 @@ export interface GenerateOptions {
   keyFields?: string[];
 }
 
-export interface FormPlan {
+interface FormPlan {
   formId: string;
   table: TableSchema;
   keyFields: [string, ...string[]];
