@@ -25,6 +25,11 @@ export interface EvaluatedRecord {
   childLists: ChildList[];
 }
 
+/** Whether the rows of every sub form below `record` are known, at any depth. */
+export function hasAllRows({ childLists }: EvaluatedRecord): boolean {
+  return childLists.every(({ isComplete, rows }) => isComplete && rows.every(hasAllRows));
+}
+
 export interface EvaluationContext {
   forms: readonly FormDefinition[];
   separators: NumberSeparators;

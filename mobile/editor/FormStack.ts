@@ -1,14 +1,13 @@
 import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '@/device/types';
-import type { LocalRecord } from '@/models/LocalRecord';
 import type { Draft, RecordEdit } from '@/models/RecordEdit';
 import type { ConnectionSession, RecordDetail } from '@/sync/types';
 
 import { EditEvaluator, type EvaluatedRecord, type EvaluationContext } from './EditEvaluator';
 import { applyChildEdit, findForm, isEmptyEdit } from './recordEdits';
 import { findIssues, RecordForm } from './RecordForm';
+import { StoredRows } from './StoredRows';
 
 interface FormStackOptions extends Pick<EvaluationContext, 'forms' | 'separators'> {
   session: Pick<ConnectionSession, 'createChildrenQuery' | 'resolveKey'>;
@@ -21,11 +20,10 @@ interface FormStackOptions extends Pick<EvaluationContext, 'forms' | 'separators
 export interface OpenChild {
   form: RecordForm;
   subForm: SubForm;
-  stopQueries: Unsubscribe;
 }
 
-function getRowsKey(parent: RecordEdit, subFormId: string): string {
-  return JSON.stringify([parent.formId, parent.key, subFormId]);
+function hasSubForm(form: FormDefinition, subForm: SubForm): boolean {
+  return form.subForms.some(({ id, formId }) => id === subForm.id && formId === subForm.formId);
 }
 
 /** The record's form, and the child editors that are open on top of it, outermost first. */
@@ -33,11 +31,17 @@ export class FormStack {
   readonly root: RecordForm;
   readonly store: StoreApi<{ children: OpenChild[] }> = createStore(() => ({ children: [] }));
   private readonly options: FormStackOptions;
-  private readonly storedRows = new Map<string, LocalRecord[]>();
+  private readonly storedRows: StoredRows;
   private editEvaluator: EditEvaluator;
 
   constructor(form: FormDefinition, edit: RecordEdit, options: FormStackOptions) {
     this.options = options;
+    this.storedRows = new StoredRows({
+      session: options.session,
+      getRoot: () => this.root.record,
+      getOpenKey: () => this.top.record.edit.key,
+      onChange: () => this.setDesigns(this.designs),
+    });
     this.editEvaluator = this.createEvaluator(options.forms);
     this.root = this.createForm(form, edit, undefined, options.isRestored);
   }
@@ -64,23 +68,25 @@ export class FormStack {
 
   /** Replaces the untouched record and its rows with a later read. */
   replaceRecord(edit: RecordEdit, lists: RecordDetail['children']): void {
-    this.storedRows.clear();
-    this.storeRows(edit, lists);
+    this.storedRows.setLists(edit, lists);
     this.editEvaluator = this.createEvaluator(this.designs);
     this.root.reload(this.editEvaluator, this.root.record.form, edit);
+    void this.storedRows.readNestedLists();
   }
 
-  /** Adds the lists that were not known yet. A known list stays as the user saw it. */
-  addStoredRows(parent: RecordEdit, lists: RecordDetail['children']): void {
-    if (this.storeRows(parent, lists)) this.setDesigns(this.designs);
+  /** Keeps all input. Untouched rows follow `lists`, so that a stored total counts every row. */
+  replaceStoredRows(lists: RecordDetail['children']): void {
+    if (this.storedRows.setLists(this.root.record.edit, lists)) this.setDesigns(this.designs);
+    void this.storedRows.readNestedLists();
+  }
+
+  stop(): void {
+    this.storedRows.stop();
   }
 
   /** Keeps all input. The editor of a row whose sub form was removed closes into its parent. */
   setDesigns(forms: readonly FormDefinition[]): void {
-    const hasLink = ({ subForm }: OpenChild) =>
-      forms.some(({ subForms }) =>
-        subForms.some(({ id, formId }) => id === subForm.id && formId === subForm.formId),
-      );
+    const hasLink = ({ subForm }: OpenChild) => forms.some((form) => hasSubForm(form, subForm));
     while (!this.children.every(hasLink)) this.applyChild();
     this.editEvaluator = this.createEvaluator(forms);
     for (const form of [this.root, ...this.children.map((child) => child.form)]) {
@@ -92,13 +98,10 @@ export class FormStack {
   openChild(subForm: SubForm, edit: RecordEdit, isRestored = false): RecordForm | undefined {
     const design = findForm(this.designs, subForm.formId);
     // A second tap on a row arrives after its editor has opened.
-    const isRowOfTop = this.top.record.form.subForms.some(
-      ({ id, formId }) => id === subForm.id && formId === subForm.formId,
-    );
-    if (!design || !isRowOfTop) return undefined;
+    if (!design || !hasSubForm(this.top.record.form, subForm)) return undefined;
     const form = this.createForm(design, edit, subForm, isRestored);
-    const stopQueries = this.startChildQueries(design, edit);
-    this.setChildren([...this.children, { form, subForm, stopQueries }]);
+    this.setChildren([...this.children, { form, subForm }]);
+    void this.storedRows.readNestedLists();
     return form;
   }
 
@@ -112,7 +115,6 @@ export class FormStack {
 
   /** Closes the top child editor and drops its input. */
   closeChild(): void {
-    this.children.at(-1)?.stopQueries();
     this.setChildren(this.children.slice(0, -1));
   }
 
@@ -158,34 +160,11 @@ export class FormStack {
     this.options.onChange();
   }
 
-  private storeRows(parent: RecordEdit, lists: RecordDetail['children']): boolean {
-    const previousSize = this.storedRows.size;
-    for (const [subFormId, rows] of Object.entries(lists)) {
-      const rowsKey = getRowsKey(parent, subFormId);
-      if (rows && !this.storedRows.has(rowsKey)) this.storedRows.set(rowsKey, rows);
-    }
-    return this.storedRows.size > previousSize;
-  }
-
-  private startChildQueries(design: FormDefinition, edit: RecordEdit): Unsubscribe {
-    const { base } = edit;
-    if (!base) return () => undefined;
-    const stopFunctions = design.subForms.flatMap((subForm) => {
-      const query = this.options.session.createChildrenQuery(subForm, base);
-      const unsubscribe = query.store.subscribe(({ data, isLoading }) => {
-        if (!isLoading) this.addStoredRows(edit, { [subForm.id]: data });
-      });
-      query.start();
-      return [unsubscribe, () => query.stop()];
-    });
-    return () => stopFunctions.forEach((stop) => stop());
-  }
-
   private createEvaluator(forms: readonly FormDefinition[]): EditEvaluator {
     return new EditEvaluator({
       forms,
       separators: this.options.separators,
-      getStoredRows: (parent, id) => this.storedRows.get(getRowsKey(parent, id)) ?? null,
+      getStoredRows: (parent, id) => this.storedRows.getRows(parent, id),
       resolveKey: (formId, key) => this.options.session.resolveKey(formId, key),
     });
   }

@@ -95,7 +95,7 @@ export class RecordEditor {
       this.isStarted = false;
       subscriptions.forEach((unsubscribe) => unsubscribe?.());
       this.query?.stop();
-      this.store.getState().stack?.children.forEach((child) => child.stopQueries());
+      this.store.getState().stack?.stop();
       void this.draftWriter.flush();
     };
   }
@@ -131,6 +131,13 @@ export class RecordEditor {
     return true;
   }
 
+  /** After a command that left the editor open, catches up on what happened meanwhile. */
+  resumeEditing(): void {
+    this.store.setState({ activity: 'editing' });
+    this.handleInputChange();
+    this.applyLatestDetail();
+  }
+
   /** An untouched record takes the latest read. An edited one keeps its base, with a notice. */
   applyLatestDetail(): void {
     const detail = this.query?.store.getState().data;
@@ -141,7 +148,7 @@ export class RecordEditor {
     const stack = this.store.getState().stack ?? (freshEdit && this.openStack(freshEdit));
     const isUntouched = !hasUnsavedInput && !this.initialInput.edit && !stack?.children.length;
     if (freshEdit && isUntouched) stack?.replaceRecord(freshEdit, detail.children);
-    else stack?.addStoredRows(stack.root.record.edit, this.omitRefusedRows(detail.children));
+    else stack?.replaceStoredRows(this.omitRefusedRows(detail.children));
     const change = findRemoteChange(this.previousDetail, detail) ?? remoteChange;
     this.previousDetail = detail;
     this.store.setState({
@@ -191,13 +198,13 @@ export class RecordEditor {
     if (openChild && subForm) stack.openChild(subForm, openChild.edit, true);
     const isAtField = refusal !== null && !isRestored && showRefusal(stack, refusal, session);
     const generalRefusal = isAtField ? null : refusal;
-    this.store.setState({ stack, generalRefusal, hasUnsavedInput: isRestored });
+    this.store.setState({ stack, generalRefusal, hasUnsavedInput: stack.isDirty() });
     return stack;
   }
 
   private handleInputChange(): void {
     const { stack, activity, hasUnsavedInput: hadUnsavedInput } = this.store.getState();
-    if (!stack || activity === 'closed') return;
+    if (!stack || activity !== 'editing') return;
     const hasUnsavedInput = stack.isDirty();
     if (hasUnsavedInput !== hadUnsavedInput) this.store.setState({ hasUnsavedInput });
     if (hasUnsavedInput || hadUnsavedInput) this.draftWriter.scheduleWrite();

@@ -27,10 +27,7 @@ async function runCommand(
   } catch {
     return { state: 'storage_failed' };
   } finally {
-    if (editor.store.getState().activity === activity) {
-      editor.store.setState({ activity: 'editing' });
-      editor.applyLatestDetail();
-    }
+    if (editor.store.getState().activity === activity) editor.resumeEditing();
   }
 }
 

@@ -42,14 +42,14 @@ function createPageLayout(
   };
 }
 
-/** The pages that have content, in order. The control of `linkField` is left out. */
+/** The pages that have content, in order; at least one. The control of `linkField` is left out. */
 export function createPageLayouts(form: FormDefinition, linkField?: string): PageLayout[] {
   const shownControls = form.controls.filter(
     (control) =>
       control.type !== 'page' && !getControlFields(control).some((field) => field === linkField),
   );
   const pageIndexes = [...shownControls, ...form.subForms].map(({ pageIndex }) => pageIndex ?? 0);
-  return [...new Set(pageIndexes)]
+  return [...new Set(pageIndexes.length > 0 ? pageIndexes : [0])]
     .sort((left, right) => left - right)
     .map((pageIndex) => createPageLayout(form, pageIndex, shownControls));
 }

@@ -1,11 +1,14 @@
 import type { ChangeFailure } from '@/models/ChangeSummary';
+import type { RecordEdit } from '@/models/RecordEdit';
 import type { ConnectionSession } from '@/sync/types';
 
-import type { EvaluatedRecord } from './EditEvaluator';
 import type { FormStack } from './FormStack';
 import { findFieldControl } from './inputValues';
 
-/** Shows `refusal` at its field, opening the row that it concerns. False if no control shows it. */
+/**
+ * Shows `refusal` at its field, opening the row that it concerns. Returns false if no control shows
+ * it. A row whose deletion was refused is put back, because the user has no other way to keep it.
+ */
 export function showRefusal(
   stack: FormStack,
   refusal: ChangeFailure,
@@ -13,23 +16,23 @@ export function showRefusal(
 ): boolean {
   const { formId, field, code } = refusal;
   const refusedKey = session.resolveKey(formId, refusal.key);
-  const isRefusedRecord = ({ edit }: EvaluatedRecord) =>
+  const isRefused = (edit: RecordEdit) =>
     edit.formId === formId && session.resolveKey(formId, edit.key) === refusedKey;
-  const containsRefusedRecord = (record: EvaluatedRecord): boolean =>
-    isRefusedRecord(record) ||
-    record.childLists.some(({ rows }) => rows.some(containsRefusedRecord));
+  const containsRefused = (edit: RecordEdit): boolean =>
+    isRefused(edit) || Object.values(edit.children).flat().some(containsRefused);
 
   const { record, link } = stack.top;
-  if (isRefusedRecord(record)) {
-    const control = field === null ? undefined : findFieldControl(record.form, field);
-    const isShown = control && record.evaluator.isVisible(control) && field !== link?.childField;
-    if (!isShown || field === null) return false;
+  if (isRefused(record.edit)) {
+    if (field === null || field === link?.childField) return false;
+    const control = findFieldControl(record.form, field);
+    if (!control || !record.evaluator.isVisible(control)) return false;
     stack.top.showRefusal(field, code);
     return true;
   }
-  for (const { subForm, rows } of record.childLists) {
-    const row = rows.find(containsRefusedRecord);
-    if (row && stack.openChild(subForm, row.edit)) return showRefusal(stack, refusal, session);
+  for (const subForm of record.form.subForms) {
+    const child = record.edit.children[subForm.id]?.find(containsRefused);
+    if (child?.isDeleted) stack.top.applyChild(subForm.id, { ...child, isDeleted: false });
+    else if (child && stack.openChild(subForm, child)) return showRefusal(stack, refusal, session);
   }
   return false;
 }

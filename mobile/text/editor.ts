@@ -77,7 +77,7 @@ export const editorText = {
   },
 
   notices: {
-    offline: 'changes are kept on this phone until you reconnect',
+    offline: 'you can still edit and save',
     readOnly: 'this form cannot be changed from a phone',
     restored: 'Draft restored',
     restoredHelp: 'these changes are not saved yet',
@@ -88,7 +88,7 @@ export const editorText = {
     review: 'Review',
     refused: 'Not saved',
     changed: 'Changed in the office',
-    changedHelp: 'if you save, you can compare both versions',
+    changedHelp: 'while you were editing it',
     loadLatest: 'Load latest',
     deleted: 'Deleted in the office',
     deletedHelp: 'this record is no longer in the database',
@@ -116,7 +116,7 @@ export const editorText = {
 
   prompts: {
     unsavedTitle: 'Save your changes?',
-    unsavedMessage: 'If you discard them, they cannot be brought back.',
+    unsavedMessage: 'Discarded changes cannot be brought back.',
     save: 'Save changes',
     keepAsDraft: 'Finish later',
     unappliedTitle: 'Keep your changes?',

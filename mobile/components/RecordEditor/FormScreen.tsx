@@ -5,8 +5,10 @@ import { useShallow } from 'zustand/shallow';
 
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
+import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { getVisiblePages } from '@/editor/pageLayout';
 
+import { EditorButtons, type EditorButtonsProps } from './EditorButtons';
 import { FormPage } from './FormPage';
 import type { FormScope } from './FormScope';
 import { PagePills } from './PagePills';
@@ -14,16 +16,18 @@ import { PageSwiper } from './PageSwiper';
 
 interface FormScreenProps extends ScreenHeaderProps {
   scope: FormScope;
-  footer: ReactNode;
+  buttons: EditorButtonsProps;
   notices?: ReactNode;
   isLoadingRows?: boolean;
   /** Ignores touches on the page, because input made during a save would not be in it. */
   isLocked?: boolean;
 }
 
-/** The frame that a record and a sub form's row share: header, page pills, page and footer. */
+/** The frame that a record and a sub form's row share: header, page pills, page and buttons. */
 export function FormScreen(props: FormScreenProps) {
-  const { scope, notices, isLoadingRows = false, isLocked = false, ...screenProps } = props;
+  const { scope, buttons, notices, isLoadingRows = false, isLocked = false, ...header } = props;
+  const { isLandscape } = useScreenLayout();
+  const editorButtons = <EditorButtons {...buttons} scope={scope} isInHeader={isLandscape} />;
   const { form } = scope;
   const pages = useStore(
     form.store,
@@ -41,7 +45,14 @@ export function FormScreen(props: FormScreenProps) {
 
   return (
     <Screen
-      {...screenProps}
+      {...header}
+      headerActions={
+        <>
+          {header.headerActions}
+          {isLandscape && editorButtons}
+        </>
+      }
+      footer={!isLandscape && editorButtons}
       pinned={
         pages.length > 1 && (
           <PagePills form={form} pages={pages} position={position} onSelect={showPosition} />

@@ -7,7 +7,6 @@ import { useFormatter } from '@/context/FormatterContext';
 import type { RecordEditor } from '@/editor/RecordEditor';
 import { text } from '@/text';
 
-import { EditorFooter } from './EditorFooter';
 import { EditorNotices } from './EditorNotices';
 import { FormScreen } from './FormScreen';
 import { getEditorTitle } from './recordNames';
@@ -48,15 +47,12 @@ export function OpenRecord(props: OpenEditor & { navigation: EditorNavigation })
           notices={<EditorNotices {...props} actions={actions} isReadOnly={scope.isReadOnly} />}
           isLoadingRows={isLoading}
           isLocked={isBusy}
-          footer={
-            <EditorFooter
-              scope={scope}
-              recordName={text.editor.record}
-              hasNeighbours={base !== null && !isBusy}
-              saveLabel={text.common.save}
-              isBusy={isBusy}
-            />
-          }
+          buttons={{
+            recordName: text.editor.record,
+            hasNeighbours: base !== null && !isBusy,
+            saveLabel: text.common.save,
+            isBusy,
+          }}
         />
       </View>
       {children.map((child, index) => (

@@ -4,7 +4,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconHeading } from '@/components/ui/IconHeading';
-import type { EvaluatedRecord } from '@/editor/EditEvaluator';
+import { hasAllRows, type EvaluatedRecord } from '@/editor/EditEvaluator';
 import { describeErrorCode } from '@/format/describeError';
 import { text } from '@/text';
 
@@ -101,8 +101,8 @@ function describeDeletion(record: EvaluatedRecord) {
 function RecordMenu({ editor, stack, actions }: RecordPromptsProps) {
   const shareRecordPdf = useShareRecordPdf(editor.environment.session);
   const { record } = stack.root;
-  const { form, edit, childLists } = record;
-  const hasAllRows = childLists.every(({ isComplete }) => isComplete);
+  const { form, edit } = record;
+  const isComplete = hasAllRows(record);
   const isRepair = editor.initialInput.replacesChangeId !== null;
   const share: SheetAction = {
     label: text.editor.sharePdf,
@@ -114,9 +114,9 @@ function RecordMenu({ editor, stack, actions }: RecordPromptsProps) {
   };
   const duplicate: SheetAction = {
     label: text.editor.duplicate,
-    description: hasAllRows ? text.editor.duplicateHelp : text.editor.duplicateNeedsRows,
+    description: isComplete ? text.editor.duplicateHelp : text.editor.duplicateNeedsRows,
     icon: 'copy-outline',
-    isDisabled: !hasAllRows,
+    isDisabled: !isComplete,
     onPress: actions.duplicateRecord,
   };
   const remove: SheetAction = {

@@ -37,13 +37,16 @@ export function createLines(count) {
 }
 
 /** Opens `forms[0]`, on a stored record if `values` is given and on a new one otherwise. */
-export function createStack(forms, { values, children = {}, separators = ENGLISH } = {}) {
+export function createStack(
+  forms,
+  { values, children = {}, separators = ENGLISH, createChildrenQuery } = {},
+) {
   const base = values ? createStoredRecord(forms[0].id, '7', values) : null;
   const edit = createEmptyEdit(forms[0].id, '7', base);
-  const session = { resolveKey: (_formId, key) => key };
+  const session = { resolveKey: (_formId, key) => key, createChildrenQuery };
   const options = { forms, separators, session, isRestored: false, onChange: () => undefined };
   const stack = new FormStack(forms[0], edit, options);
-  stack.addStoredRows(edit, children);
+  stack.replaceStoredRows(children);
   return stack;
 }
 

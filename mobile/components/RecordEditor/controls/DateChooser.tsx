@@ -39,11 +39,7 @@ export function DateChooser({ control, value, onChoose }: DateChooserProps) {
 
   return (
     <>
-      <Calendar
-        control={control}
-        date={input.date}
-        onSelect={(date) => (hasTime ? setInput({ ...input, date }) : onChoose(date))}
-      />
+      {/* Above the calendar, so that neither the keyboard nor a short screen hides it. */}
       {hasTime && (
         <Field label="" error={hasInvalidTime ? controls.invalidTime : null}>
           <View style={styles.row}>
@@ -59,9 +55,15 @@ export function DateChooser({ control, value, onChoose }: DateChooserProps) {
                 />
               </View>
             ))}
+            <Button label={text.common.done} onPress={confirmInput} style={styles.cell} />
           </View>
         </Field>
       )}
+      <Calendar
+        control={control}
+        date={input.date}
+        onSelect={(date) => (hasTime ? setInput({ ...input, date }) : onChoose(date))}
+      />
       <View style={styles.row}>
         {value !== null && (
           <Button
@@ -77,13 +79,12 @@ export function DateChooser({ control, value, onChoose }: DateChooserProps) {
           onPress={() => onChoose(convertInstantToValue(new Date(clock.getNow()), control))}
           style={styles.cell}
         />
-        {hasTime && <Button label={text.common.done} onPress={confirmInput} style={styles.cell} />}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   cell: { flex: 1 },
 });

@@ -105,7 +105,7 @@ function OptionList({ options, value, onSelect }: OptionListProps) {
       dropDownDirection="BOTTOM"
       disableBorderRadius={false}
       itemSeparator
-      itemProps={{ role: 'button' }}
+      itemProps={{ accessibilityRole: 'button' }}
       TickIconComponent={SelectedIcon}
       translation={{ NOTHING_TO_SHOW: emptyMessage }}
       searchable
@@ -122,7 +122,7 @@ function OptionList({ options, value, onSelect }: OptionListProps) {
         disableFullscreenUI: true,
         keyboardAppearance: isDark ? 'dark' : 'light',
       }}
-      style={styles.hiddenButton}
+      props={{ style: styles.hiddenButton }}
       containerStyle={styles.container}
       dropDownContainerStyle={styles.card}
       searchContainerStyle={styles.searchRow}

@@ -8,7 +8,6 @@ import type { OpenChild } from '@/editor/FormStack';
 import { ANIMATION_DURATION_MS } from '@/styles/metrics';
 import { text } from '@/text';
 
-import { EditorFooter } from '../EditorFooter';
 import { FormScreen } from '../FormScreen';
 import { getEditorTitle, getRecordName } from '../recordNames';
 import { UnsavedInputSheet } from '../UnsavedInputSheet';
@@ -50,14 +49,7 @@ export function ChildEditor({ child, isTop, ...openEditor }: ChildEditorProps) {
             />
           )
         }
-        footer={
-          <EditorFooter
-            scope={scope}
-            recordName={recordName}
-            hasNeighbours
-            saveLabel={text.common.done}
-          />
-        }
+        buttons={{ recordName, hasNeighbours: true, saveLabel: text.common.done }}
       />
       {actions.prompt === 'unsaved' && (
         <UnsavedInputSheet
