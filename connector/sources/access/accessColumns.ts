@@ -7,6 +7,8 @@ import type { ColumnSchema } from '../Source';
 import { computeDigest } from '../sql/computeDigest';
 
 const CURRENCY_SCALE = 4;
+const CALCULATED_TEXT_SIZE = 509;
+const CALCULATED_VALUE_SIZE = 39;
 /** Digits that always identify a single-precision number. */
 const MAX_FLOAT_PRECISION = 9;
 
@@ -29,6 +31,17 @@ const DATA_TYPES: Record<ColumnType, DataType> = {
   ole: 'blob',
   complex: 'blob',
 };
+
+/** The sizes that Access gives a calculated field: long text, short text, and all other types. */
+function isCalculatedColumn({ type, size, fixedLength }: Column): boolean {
+  if (type === 'text') return size === 0 || size === CALCULATED_TEXT_SIZE;
+  return size === CALCULATED_VALUE_SIZE && !fixedLength && type !== 'binary';
+}
+
+/** The reader returns wrong values for calculated fields, and fails on multi-value fields. */
+export function isReadableColumn(column: Column): boolean {
+  return column.type !== 'complex' && !isCalculatedColumn(column);
+}
 
 export function createColumnSchema(column: Column): ColumnSchema {
   const dataType = DATA_TYPES[column.type];
@@ -54,12 +67,6 @@ function shortenFloat(value: number): number {
   return Number(value.toPrecision(MAX_FLOAT_PRECISION));
 }
 
-/** The bytes of an OLE object or binary value, or of the first file of an attachment field. */
-export function getBlobBytes(value: Value): Uint8Array | undefined {
-  if (Array.isArray(value)) return value[0]?.data;
-  return value instanceof Uint8Array ? value : undefined;
-}
-
 export function convertValue(value: Value, type: ColumnType): FieldValue {
   if (value === null || typeof value === 'boolean') return value;
   if (typeof value === 'bigint') return String(value);
@@ -73,6 +80,5 @@ export function convertValue(value: Value, type: ColumnType): FieldValue {
   }
   // The reader returns the stored wall-clock time as if it were UTC.
   if (value instanceof Date) return value.toISOString().replace(/(?:\.000)?Z$/, '');
-  const bytes = getBlobBytes(value);
-  return bytes ? computeDigest(bytes) : null;
+  return value instanceof Uint8Array ? computeDigest(value) : null;
 }

@@ -7,7 +7,7 @@ import { FileContentError } from '../files/fileErrors';
 import { forEachYielding } from '../files/forEachYielding';
 import { inferPrimaryKey } from '../files/inferPrimaryKey';
 import { openFileSource } from '../files/openFileSource';
-import { convertValue, createColumnSchema, getBlobBytes } from './accessColumns';
+import { convertValue, createColumnSchema, isReadableColumn } from './accessColumns';
 import { readForeignKeys } from './readForeignKeys';
 
 const MAX_ACCESS_BYTES = 500 * 2 ** 20;
@@ -17,9 +17,9 @@ const INTERNAL_TABLE_PATTERN = /^(?:MSys|~TMP)/;
 
 type AccessRow = Record<string, Value>;
 
-function* readInBatches(table: Table): Generator<AccessRow> {
+function* readInBatches(table: Table, columns: string[]): Generator<AccessRow> {
   for (let rowOffset = 0; ; rowOffset += ROW_BATCH_SIZE) {
-    const rows = table.getData({ rowOffset, rowLimit: ROW_BATCH_SIZE });
+    const rows = table.getData({ columns, rowOffset, rowLimit: ROW_BATCH_SIZE });
     yield* rows;
     if (rows.length < ROW_BATCH_SIZE) return;
   }
@@ -29,25 +29,23 @@ function convertRow(accessRow: AccessRow, columns: Column[], rowNumber: number):
   const row: FileRow = { rowNumber, values: [] };
   for (const [index, { name, type }] of columns.entries()) {
     const value = accessRow[name] ?? null;
-    const bytes = getBlobBytes(value);
     row.values.push(convertValue(value, type));
-    if (bytes) (row.blobs ??= new Map()).set(index, bytes);
+    if (value instanceof Uint8Array) (row.blobs ??= new Map()).set(index, value);
   }
   return row;
 }
 
 async function readTable(reader: MDBReader, name: string): Promise<FileTable> {
   const accessTable = reader.getTable(name);
-  const accessColumns = accessTable.getColumns();
+  const accessColumns = accessTable.getColumns().filter(isReadableColumn);
+  const columnNames = accessColumns.map((column) => column.name);
   const rows: FileRow[] = [];
-  await forEachYielding(readInBatches(accessTable), (row) =>
+  await forEachYielding(readInBatches(accessTable, columnNames), (row) =>
     rows.push(convertRow(row, accessColumns, rows.length + 1)),
   );
   const columns = accessColumns.map(createColumnSchema);
   // The reader exposes no indexes. An AutoNumber column is the key of nearly every table.
-  const autoNumberColumn = columns.find(
-    (column) => column.isGenerated && column.dataType !== 'blob',
-  );
+  const autoNumberColumn = columns.find((column) => column.isGenerated);
   const primaryKey = autoNumberColumn ? [autoNumberColumn.name] : [];
   const foreignKeys = readForeignKeys(reader, name);
   const schema = { name, columns, primaryKey, foreignKeys, isReadOnly: true };

@@ -8,7 +8,7 @@ export interface DateCell {
 export type Cell = string | number | boolean | DateCell | null;
 
 /** What a cell is formatted as, even while it is empty. */
-export type FormattedType = 'decimal' | DateCell['dataType'];
+type FormattedType = 'decimal' | DateCell['dataType'];
 
 export interface GridRow {
   /** One-based. */

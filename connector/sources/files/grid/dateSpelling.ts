@@ -2,7 +2,7 @@ import { formatDatetime, isCanonicalDate, parseDatetime } from '@rowpad/protocol
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
-export const DATE_ORDERS: DateOrder[] = ['ymd', 'dmy', 'mdy'];
+const DATE_ORDERS: DateOrder[] = ['ymd', 'dmy', 'mdy'];
 
 const MONTH_NAMES = Array.from({ length: 12 }, (_, monthIndex) =>
   new Date(2000, monthIndex).toLocaleString('en', { month: 'long' }),

@@ -111,7 +111,7 @@ export function buildWorkbook(sheets: TestSheet[], options: TestWorkbookOptions 
 }
 
 /** The text of each part, by path. */
-export function readParts(bytes: Uint8Array): Record<string, string> {
+function readParts(bytes: Uint8Array): Record<string, string> {
   const entries = Object.entries(unzipSync(bytes));
   return Object.fromEntries(entries.map(([path, part]) => [path, strFromU8(part)]));
 }
