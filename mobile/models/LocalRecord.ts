@@ -21,5 +21,7 @@ export interface LocalRecord {
     createdAt: string;
     /** Set when only changes of its children are unfinished, so `values` are the server's. */
     isApplied?: true;
+    /** The version under the unfinished changes. They may hide what a later `rowVersion` changed. */
+    baseRowVersion?: string | null;
   } | null;
 }

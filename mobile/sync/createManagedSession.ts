@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
 import type { ConnectorClient } from '@/api/ConnectorClient';
 import type { Unsubscribe } from '@/device/types';
 
@@ -15,7 +13,7 @@ import { createRecordQuery } from './queries/createRecordQuery';
 import { findAdjacentKey } from './queries/findAdjacentKey';
 import { resolveKey } from './queries/localRecords';
 import { createChangeCommands } from './queue/createChangeCommands';
-import { createQueueState } from './queue/createQueueState';
+import { QueueView } from './queue/QueueView';
 import { Sender } from './queue/Sender';
 import { SessionContext } from './SessionContext';
 import type { ConnectionSession, QueueState, ReadonlyStore } from './types';
@@ -53,8 +51,7 @@ export function createManagedSession(scope: ConnectionScope, registry: Connectio
   const context = new SessionContext(scope, registry);
   const { channel, forms, queue, drafts, localImages, records, lookups, cachedImages } = context;
   const sender = new Sender(context);
-  const queueStore = createStore(() => createQueueState(context, sender));
-  const publishQueueState = () => queueStore.setState(createQueueState(context, sender), true);
+  const queueView = new QueueView(context, sender);
   const cacheIndexes = [records.documents.index, lookups.documents.index, cachedImages.index];
   let unsubscribe: Unsubscribe | undefined;
 
@@ -80,7 +77,7 @@ export function createManagedSession(scope: ConnectionScope, registry: Connectio
   }
 
   return {
-    session: createSession(context, sender, queueStore),
+    session: createSession(context, sender, queueView.store),
     async load() {
       await Promise.all([
         loadUnsentWork(),
@@ -92,8 +89,9 @@ export function createManagedSession(scope: ConnectionScope, registry: Connectio
     },
     start(client: ConnectorClient) {
       unsubscribe = combineSubscriptions([
-        queue.updates.subscribe(publishQueueState),
-        registry.store.subscribe(publishQueueState),
+        queue.updates.subscribe((entryId) => queueView.handleUpdate(entryId)),
+        forms.store.subscribe(() => queueView.handleUpdate(null)),
+        registry.store.subscribe(() => queueView.publishState()),
         channel.recoveries.subscribe(() => void sender.restart()),
         // The system suspends timers and cuts requests in the background.
         channel.resets.subscribe(() => {
@@ -108,7 +106,7 @@ export function createManagedSession(scope: ConnectionScope, registry: Connectio
     setClient: (client: ConnectorClient) => channel.setClient(client),
     checkStatus: () => channel.checkStatus(),
     hasUnsentWork: () =>
-      queueStore.getState().unsentCount + queueStore.getState().unreadableCount > 0 ||
+      queue.index.unfinishedEntries.size + queue.unreadableCount > 0 ||
       drafts.store.getState().drafts.length > 0,
     getCacheByteCount: () => cacheIndexes.reduce((sum, index) => sum + index.byteCount, 0),
     clearCache,

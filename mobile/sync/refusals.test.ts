@@ -39,7 +39,7 @@ describe('a refused change', () => {
     device.connector.setForms([{ ...orderForm, controls, version: 2 }, lineForm, partForm]);
     await device.setOnline(true);
     expect(device.states).toEqual(['failed', 'done', 'done']);
-    await correctChange(device, changeId, () => undefined);
+    await correctChange(device, changeId, (edit) => delete edit.values.note);
     expect(device.connector.getRows('orders').map(({ qty }) => qty)).toEqual(['1', '2', '3']);
   });
 
@@ -118,6 +118,16 @@ describe('discardChange', () => {
     await device.session.discardChange(changeId);
     await device.restart();
     expect(device.queue.changes).toMatchObject([{ key: '2' }]);
+  });
+
+  it('does not let an open editor overwrite a value that the discarded change hid', async () => {
+    const device = await createTestDevice();
+    const { changeId } = await device.updateOrder('1', { name: TOO_LONG });
+    device.connector.updateRows('orders', { id: '1' }, { name: 'Office' });
+    const { record } = await device.readDetail('1');
+    await device.session.discardChange(changeId);
+    const { outcome } = await device.save(createEdit(record, { name: 'Mine' }));
+    expect(outcome).toEqual({ state: 'conflict' });
   });
 
   it('keeps listing the part that was applied', async () => {

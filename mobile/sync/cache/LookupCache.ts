@@ -29,6 +29,8 @@ interface LookupState {
   download: Promise<void> | undefined;
   /** The uptime until which the options need no download. */
   freshUntilMs: number;
+  /** This device wrote to the table after the latest download began. */
+  isOutdated: boolean;
 }
 
 /** Every option of each lookup. Controls with equal lookups share one list. */
@@ -66,7 +68,7 @@ export class LookupCache {
   /** Downloads the options unless they are fresh. Concurrent calls share one download. */
   async refreshOptions(source: LookupSource): Promise<void> {
     const state = this.getState(source.lookup);
-    if (this.scope.services.clock.getUptime() < state.freshUntilMs) return;
+    if (!state.isOutdated && this.scope.services.clock.getUptime() < state.freshUntilMs) return;
     state.download ??= this.downloadOptions(source, state).finally(() => {
       state.download = undefined;
     });
@@ -87,13 +89,17 @@ export class LookupCache {
     }
   }
 
+  isOutdated(lookup: Lookup): boolean {
+    return this.getState(lookup).isOutdated;
+  }
+
   markStale(lookup: Lookup): void {
     this.getState(lookup).freshUntilMs = 0;
   }
 
   handleTableWrite(table: string): void {
     for (const state of this.statesByLookup.values()) {
-      if (state.table === table) state.freshUntilMs = 0;
+      if (state.table === table) state.isOutdated = true;
     }
     this.tableWrites.emit(table);
   }
@@ -106,6 +112,7 @@ export class LookupCache {
       cached: undefined,
       download: undefined,
       freshUntilMs: 0,
+      isOutdated: false,
     }));
   }
 
@@ -113,6 +120,8 @@ export class LookupCache {
     const { clock } = this.scope.services;
     const pages: LookupOption[][] = [];
     let after: string | undefined;
+    state.freshUntilMs = 0;
+    state.isOutdated = false;
     do {
       const query = { form: formId, control: controlId, limit: MAX_LOOKUP_PAGE_SIZE, after };
       const page = await this.channel.sendRequest((client) => client.getLookupOptions(query));

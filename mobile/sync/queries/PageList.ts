@@ -66,13 +66,17 @@ export class PageList {
     const indexes = [...this.pages.keys()].filter(
       (index) => index >= firstIndex && index <= lastIndex,
     );
+    if (signal.aborted) return;
     const controller = new AbortController();
-    const watches = indexes.map((index) => this.watchPage(index, controller.signal));
-    const abortion = waitForEvent(controller.signal, (listener) => {
-      signal.addEventListener('abort', listener);
-      return () => signal.removeEventListener('abort', listener);
-    });
-    await Promise.race([...watches, abortion]).finally(() => controller.abort());
+    const abortWatches = () => controller.abort();
+    signal.addEventListener('abort', abortWatches);
+    try {
+      const watches = indexes.map((index) => this.watchPage(index, controller.signal));
+      await Promise.race([...watches, waitForEvent(controller.signal)]);
+    } finally {
+      signal.removeEventListener('abort', abortWatches);
+      abortWatches();
+    }
   }
 
   private isReachable(index: number): boolean {

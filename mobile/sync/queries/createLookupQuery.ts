@@ -33,10 +33,12 @@ export function createLookupQuery(
         if (!lookup) throw new ConnectorError('not_found', `control "${controlId}" has no lookup`);
         await lookups.refreshOptions({ formId, controlId, lookup });
       },
-      watch: (signal) =>
-        waitForEvent(signal, (listener) =>
+      async watch(signal) {
+        if (lookup && lookups.isOutdated(lookup)) return;
+        await waitForEvent(signal, (listener) =>
           lookups.tableWrites.subscribe((table) => table === lookup?.table && listener()),
-        ),
+        );
+      },
       getSnapshot() {
         cached = (lookup && lookups.getOptions(lookup)) ?? cached;
         return { data: cached?.options ?? null, fetchedAt: cached?.fetchedAt ?? null };

@@ -10,12 +10,15 @@ import { findLocalRecord, isLocalOnly, overlayRecords } from './localRecords';
 import type { PageList } from './PageList';
 import { createComparator, mergeServerRecords } from './serverRecords';
 
+const SPLIT_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+
 export function createListSelector({
   formId,
   search,
   isDescending,
 }: RecordListOptions): RecordSelector {
-  const q = search.trim().slice(0, MAX_SEARCH_LENGTH) || undefined;
+  const q =
+    search.trim().slice(0, MAX_SEARCH_LENGTH).replace(SPLIT_SURROGATE_PATTERN, '') || undefined;
   return { form: formId, q, order: isDescending ? 'desc' : 'asc' };
 }
 

@@ -7,6 +7,7 @@ import { getWorstState } from '../queue/AttemptTracker';
 import { isDone } from '../queue/queueEntry';
 import type { QueueItem } from '../queue/QueueIndex';
 import { createBlankRecord, mergeContent } from '../queue/recordContent';
+import { resolveVersion } from '../queue/resolveChange';
 import type { SessionContext } from '../SessionContext';
 
 /** A row keeps its identity while nothing changes, so that it does not render again. */
@@ -28,14 +29,19 @@ function getUnchangedRecord(serverRecord: FormRecord): LocalRecord {
 }
 
 /** A saved record shows the state of its whole entry, which includes its children. */
-function describePending({ attempts }: SessionContext, items: QueueItem[]): LocalRecord['pending'] {
+function describePending(
+  { attempts, queue }: SessionContext,
+  items: QueueItem[],
+): LocalRecord['pending'] {
   const changes = items.flatMap(({ change, entry }) => (change.parent ? [change] : entry.changes));
   const state = getWorstState(changes.map((change) => attempts.getState(change)));
-  const unfinishedItem = items.filter(({ change }) => !isDone(change)).at(-1);
-  const entry = (unfinishedItem ?? items.at(-1))?.entry;
+  const unfinishedItems = items.filter(({ change }) => !isDone(change));
+  const entry = (unfinishedItems.at(-1) ?? items.at(-1))?.entry;
   if (state === 'done' || !entry) return null;
   const pending = { changeId: entry.id, state, createdAt: entry.createdAt };
-  return unfinishedItem ? pending : { ...pending, isApplied: true };
+  const baseVersion = unfinishedItems[0]?.change.baseVersion;
+  if (!baseVersion) return { ...pending, isApplied: true };
+  return { ...pending, baseRowVersion: resolveVersion(queue.index, baseVersion) };
 }
 
 /**

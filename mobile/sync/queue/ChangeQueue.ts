@@ -19,7 +19,8 @@ import { QueueIndex, type QueueItem } from './QueueIndex';
 /** The persisted queue of one connection. Hold `mutex` from reading an entry until its write. */
 export class ChangeQueue {
   readonly index = new QueueIndex();
-  readonly updates = new Emitter();
+  /** An entry's id if no other entry's state has changed, or else null. */
+  readonly updates = new Emitter<string | null>();
   readonly mutex = new Semaphore();
   unreadableCount = 0;
   private readonly entryDocuments;
@@ -88,14 +89,14 @@ export class ChangeQueue {
     };
     await this.entryDocuments.write(entry.id, entry);
     this.indexEntry(entry);
-    this.updates.emit();
+    this.updates.emit(previous ? null : entry.id);
     await this.cleanUpAfter(previous, isFinished(entry));
   }
 
   async removeEntry(entry: QueueEntry): Promise<void> {
     await this.entryDocuments.remove([entry.id]);
     this.index.removeEntry(entry.id);
-    this.updates.emit();
+    this.updates.emit(null);
     await this.cleanUpAfter(entry, true);
   }
 
@@ -108,7 +109,7 @@ export class ChangeQueue {
     change.progress = progress;
     if (isDone(change)) this.index.applyResultKey(item);
     if (isDone(change) && isFinished(entry)) return this.finishEntry(entry);
-    this.updates.emit();
+    this.updates.emit(progress.outcome && !isDone(change) ? null : entry.id);
     this.storedProgressIds.add(change.id);
     await ignoreFailure(
       this.progressDocuments.write(change.id, { entryRevision: entry.revision, progress }),
@@ -125,7 +126,7 @@ export class ChangeQueue {
   private async finishEntry(entry: QueueEntry): Promise<void> {
     const finishedEntry = { ...compactEntry(entry), revision: entry.revision + 1 };
     this.indexEntry(finishedEntry);
-    this.updates.emit();
+    this.updates.emit(entry.id);
     const write = this.entryDocuments.write(entry.id, finishedEntry);
     await ignoreFailure(write.then(() => this.cleanUpAfter(entry, true)));
   }

@@ -62,7 +62,7 @@ export class Sender {
   resume(): Promise<void> {
     this.candidateIds = new Set(this.context.queue.index.unfinishedEntries.keys());
     this.waitingEntryIdsByChangeId.clear();
-    this.context.queue.updates.emit();
+    this.context.queue.updates.emit(null);
     return this.startRun();
   }
 
@@ -90,8 +90,9 @@ export class Sender {
       this.runCallbacks([entryId]);
     } while (this.candidateIds.size > 0 && this.canSend());
     this.activeRun = null;
+    const lastEntryId = this.currentEntryId;
     this.currentEntryId = null;
-    this.context.queue.updates.emit();
+    this.context.queue.updates.emit(lastEntryId);
     this.runCallbacks([...this.callbacksByEntryId.keys()]);
   }
 
@@ -143,7 +144,7 @@ export class Sender {
     }
     attempts.sendingChangeId = null;
     attempts.uploadProgress = null;
-    if (!isDone(change)) return queue.updates.emit();
+    if (!isDone(change)) return queue.updates.emit(null);
     this.waitingEntryIdsByChangeId.get(change.id)?.forEach((id) => this.candidateIds.add(id));
     this.waitingEntryIdsByChangeId.delete(change.id);
   }
@@ -156,6 +157,7 @@ export class Sender {
     this.context.attempts.scheduleRetry(change.id, error, () => {
       if (isHalting) void this.resume();
       else this.addEntry(entry.id);
+      this.context.queue.updates.emit(entry.id);
     });
   }
 }

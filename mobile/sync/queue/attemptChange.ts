@@ -10,7 +10,7 @@ import { resolveChange } from './resolveChange';
 
 async function sendRequest(context: SessionContext, item: QueueItem, request: ChangeRequest) {
   const { change } = item;
-  const attachmentIds = await uploadImages(context, change);
+  const attachmentIds = await uploadImages(context, item);
   await updateProgress(context, change, { isOutcomeUnknown: true, attachmentIds });
   const isDiscarded = context.queue.index.findItem(change.id)?.change !== change;
   if (isDiscarded) return;

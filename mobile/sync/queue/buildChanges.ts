@@ -29,7 +29,9 @@ interface ParentLink {
 
 /** The version that the user saw: that of their own pending change, or else the server's. */
 export function getVersionReference(index: QueueIndex, record: LocalRecord): VersionReference {
-  const { formId, key, pending, rowVersion } = record;
+  const { formId, key, pending } = record;
+  const rowVersion =
+    pending?.baseRowVersion === undefined ? record.rowVersion : pending.baseRowVersion;
   const entry = pending?.isApplied ? undefined : index.findEntry(pending?.changeId);
   const change = entry && index.findItemInEntry(entry, formId, key)?.change;
   // A record whose delete is pending is shown as it was before that delete.

@@ -5,6 +5,7 @@ import { ConnectorError } from '@/api/ConnectorError';
 import { ignoreFailure } from '../async/ignoreFailure';
 import type { SessionContext } from '../SessionContext';
 import type { QueuedChange } from './queueEntry';
+import type { QueueItem } from './QueueIndex';
 
 export function listLocalImages({ localImages }: SessionContext, { values }: QueuedChange) {
   return Object.entries(values).flatMap(([field, value]) => {
@@ -16,7 +17,7 @@ export function listLocalImages({ localImages }: SessionContext, { values }: Que
 /** Uploads the images that have no attachment id yet, and returns all ids by field. */
 export async function uploadImages(
   context: SessionContext,
-  change: QueuedChange,
+  { change, entry }: QueueItem,
 ): Promise<Record<string, string>> {
   const { attempts, channel, localImages, queue } = context;
   const attachmentIds = { ...change.progress.attachmentIds };
@@ -27,7 +28,7 @@ export async function uploadImages(
     });
     const reportProgress = (fraction: number) => {
       attempts.uploadProgress = (index + fraction) / images.length;
-      queue.updates.emit();
+      queue.updates.emit(entry.id);
     };
     reportProgress(0);
     attachmentIds[field] = await channel.sendRequest((client) =>

@@ -80,6 +80,13 @@ async function keepLocalChange(context: SessionContext, item: QueueItem, conflic
   };
   if (change.op !== 'delete') replacement.op = serverRecord ? 'update' : 'insert';
   if (replacement.op === 'insert') replacement.values = await getRecreatedValues(context, item);
+  if (serverRecord && change.op === 'insert') {
+    // The link of a child under a new parent is a placeholder, and the row already has the real one.
+    replacement.values = filterFields(
+      change.values,
+      (field) => field !== change.parent?.childField,
+    );
+  }
   if (serverRecord) replacement.base = { ...serverRecord, pending: null };
   const changes = entry.changes.map((other) => (other === change ? replacement : other));
   await context.queue.writeEntry({ ...entry, changes });

@@ -6,7 +6,7 @@ import { isDone } from './queueEntry';
 import { findDependents, removeChanges } from './removeChanges';
 import { createSaveCommands } from './saveCommands';
 import type { Sender } from './Sender';
-import { isEditable } from './summarizeEntries';
+import { isEditable } from './summarizeEntry';
 
 export function createChangeCommands(context: SessionContext, sender: Sender): ChangeCommands {
   const { queue, channel } = context;

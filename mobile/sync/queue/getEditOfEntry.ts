@@ -1,23 +1,26 @@
-import { getWritableFields } from '@rowpad/protocol/formFields';
-
 import type { LocalRecord } from '@/models/LocalRecord';
 import type { RecordEdit } from '@/models/RecordEdit';
 
-import { filterFields } from '../collections';
 import type { SessionContext } from '../SessionContext';
 import { getResult, type QueuedChange, type QueueEntry } from './queueEntry';
 import { applyChange, EMPTY_CONTENT } from './recordContent';
+
+/** `record` as the base of an edit that follows a change in `entry`, or else `baseRowVersion`. */
+function markPending(
+  record: LocalRecord,
+  entry: QueueEntry | undefined,
+  baseRowVersion: string | null,
+): LocalRecord {
+  if (!entry) return { ...record, rowVersion: baseRowVersion, pending: null };
+  const { id: changeId, createdAt } = entry;
+  return { ...record, pending: { changeId, state: 'queued', createdAt, baseRowVersion } };
+}
 
 /** The record after a change that is done or may be. */
 function getSentRecord(change: QueuedChange, entry: QueueEntry): LocalRecord {
   const record = applyChange(change);
   const result = getResult(change);
-  if (!result) {
-    return {
-      ...record,
-      pending: { changeId: entry.id, state: 'queued', createdAt: entry.createdAt },
-    };
-  }
+  if (!result) return markPending(record, entry, change.baseVersion.rowVersion);
   const { key, rowVersion, linkValues } = result;
   return { ...record, key, rowVersion, values: { ...record.values, ...linkValues }, pending: null };
 }
@@ -26,29 +29,25 @@ function getSentRecord(change: QueuedChange, entry: QueueEntry): LocalRecord {
 function getUnsentBase({ queue }: SessionContext, change: QueuedChange): LocalRecord | null {
   const { op, base, baseVersion } = change;
   if (op === 'insert' || !base) return null;
-  const entry = queue.index.findItem(baseVersion.changeId)?.entry;
-  const pending = entry && {
-    changeId: entry.id,
-    state: 'queued' as const,
-    createdAt: entry.createdAt,
-  };
-  return { ...base, rowVersion: baseVersion.rowVersion, pending: pending ?? null };
+  return markPending(
+    base,
+    queue.index.findItem(baseVersion.changeId)?.entry,
+    baseVersion.rowVersion,
+  );
 }
 
-/** Values for fields that the form no longer writes are left out: they would be refused again. */
 function createOwnEdit(context: SessionContext, change: QueuedChange, entry: QueueEntry) {
   const { formId } = change;
   if (!context.attempts.isUnsent(change)) {
     const base = getSentRecord(change, entry);
     return { formId, key: base.key, base, ...EMPTY_CONTENT, isDeleted: false };
   }
-  const form = context.findForm(formId);
-  const writableFields = form ? getWritableFields(form, context.getForms()) : [];
+
   return {
     formId,
     key: change.key,
     base: getUnsentBase(context, change),
-    values: filterFields(change.values, (field) => writableFields.includes(field)),
+    values: { ...change.values },
     lookupTexts: change.lookupTexts,
     isDeleted: change.op === 'delete',
   };

@@ -28,7 +28,7 @@ export function updateProgress(
     updateCache?.();
     const item = queue.index.findItem(change.id);
     if (item?.change === change) await queue.setProgress(item, { ...change.progress, ...update });
-    else queue.updates.emit();
+    else queue.updates.emit(null);
   });
 }
 

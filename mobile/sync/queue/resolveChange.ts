@@ -21,7 +21,7 @@ export function getLinkValues(form: FormDefinition | undefined, values: FieldVal
 }
 
 /** Null if the row does not exist. */
-function resolveVersion(index: QueueIndex, reference: VersionReference): string | null {
+export function resolveVersion(index: QueueIndex, reference: VersionReference): string | null {
   const result = getResult(index.findItem(reference.changeId)?.change);
   return result === undefined ? reference.rowVersion : (result?.rowVersion ?? null);
 }

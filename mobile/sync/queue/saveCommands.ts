@@ -15,7 +15,7 @@ import { findDependents, removeChanges } from './removeChanges';
 import { isFinished, type QueuedChange, type QueueEntry } from './queueEntry';
 import { EMPTY_CONTENT, mergeContent } from './recordContent';
 import type { Sender } from './Sender';
-import { findFailure } from './summarizeEntries';
+import { findFailure } from './summarizeEntry';
 
 /** An equal Save within this time is the second of two taps, even if the first is done. */
 const REPEATED_SAVE_WINDOW_MS = 2_000;

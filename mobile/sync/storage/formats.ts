@@ -18,6 +18,7 @@ export const localRecordSchema: z.ZodType<LocalRecord> = formRecordSchema.extend
       state: z.enum(['queued', 'sending', 'failed', 'conflict']),
       createdAt: z.string(),
       isApplied: z.literal(true).optional(),
+      baseRowVersion: z.string().nullable().optional(),
     })
     .nullable(),
 });
