@@ -8,7 +8,7 @@ import { text } from '@/text';
 
 const DAY = { day: 'numeric', month: 'short' } as const;
 const DATE = { ...DAY, year: 'numeric' } as const;
-const TIME = { timeStyle: 'short' } as const;
+const TIME = { hour: '2-digit', minute: '2-digit' } as const;
 
 export function createDateFormatter(languageTag: string, getNow: () => number) {
   const localDay = new Intl.DateTimeFormat(languageTag, DAY);

@@ -26,11 +26,12 @@ export async function applyChange(action) {
 async function storePairing(services) {
   const engine = createSyncEngine(services);
   await engine.load();
-  await engine.pairConnection({
+  const { id } = await engine.pairConnection({
     address: { host: 'office.example.com', port: 8443 },
     code: DEV_PAIRING_CODE,
     deviceName: TEST_USER,
   });
+  await engine.getSession(id).forms.refresh();
   engine.dispose();
 }
 

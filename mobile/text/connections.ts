@@ -10,7 +10,7 @@ export const connectionsText = {
     'Pair with the connector on your office computer to fill in its forms, with or without a signal.',
   status: { online: 'Online', offline: 'Offline', checking: 'Checking' },
   needsPairing: 'Needs re-pairing',
-  needsPairingHelp: 'The connector no longer knows this phone. Unsent changes are kept.',
+  needsPairingHelp: 'unsent changes are kept',
   pairAgain: 'Pair again',
   trialExpired: 'Trial expired',
   trialDaysLeft: (dayCount: number) => `Trial · ${formatCount(dayCount, 'day')} left`,

@@ -1,6 +1,6 @@
 export const recordsText = {
   search: 'Search records',
-  searchPlaceholder: (columnLabels: string[]) => `Search ${columnLabels.join(', ')}`,
+  searchPlaceholder: (columnLabels: string[]) => `Search ${columnLabels.join(', ').toLowerCase()}`,
   scan: 'Scan a code',
   scanTooLong: 'This code is too long to search for',
   newestFirst: 'Newest first',
@@ -12,7 +12,7 @@ export const recordsText = {
   offlineSince: (timestamp: string) => `showing records saved ${timestamp}`,
   offlineSearch: 'searching only the records saved on this phone',
   offlineUncached: 'showing only the changes made on this phone',
-  endOfCache: 'The rest may not be saved on this phone.',
+
   loadFailed: 'The records could not be loaded',
   offlineTitle: 'You are offline',
   offlineWithoutCache:

@@ -2,6 +2,8 @@ import type { TagProps } from '@/components/ui/Tag';
 import type { Connection } from '@/models/Connection';
 import { text } from '@/text';
 
+import { describeStatus } from './describeStatus';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 const TRIAL_WARNING_DAY_COUNT = 3;
 
@@ -11,10 +13,11 @@ const STATUS_TAGS = {
   checking: { icon: 'sync-outline', tone: 'neutral' },
 } satisfies Record<Connection['status'], Omit<TagProps, 'label'>>;
 
-function getStatusTag({ needsPairing, status }: Connection): TagProps {
-  return needsPairing
-    ? { label: text.connections.needsPairing, icon: 'key-outline', tone: 'error' }
-    : { label: text.connections.status[status], ...STATUS_TAGS[status] };
+function getStatusTag(connection: Connection): TagProps {
+  const label = describeStatus(connection);
+  return connection.needsPairing
+    ? { label, icon: 'key-outline', tone: 'error' }
+    : { label, ...STATUS_TAGS[connection.status] };
 }
 
 function getLicenceTag({ licenceState, trialEndsAt }: Connection, now: number): TagProps | null {

@@ -64,7 +64,7 @@ export function FormsScreen({ connectionId }: { connectionId: string }) {
             onOpen={() => screen.openForm(form.id)}
           />
         )}
-        ListHeaderComponent={hasListHeader ? listHeader : null}
+        header={hasListHeader && listHeader}
         ListEmptyComponent={
           <NoForms
             formsState={formsState}

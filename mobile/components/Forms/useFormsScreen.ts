@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useRootNavigation } from '@/app/useRootNavigation';
+import { describeStatus } from '@/components/Connections/describeStatus';
 import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { refreshQuery } from '@/components/ui/useRefreshControl';
 import { useFormatter } from '@/context/FormatterContext';
@@ -28,9 +29,8 @@ export function useFormsScreen(connectionId: string) {
   const [search, setSearch] = useState('');
   const listedForms = useMemo(() => getListedForms(formsState.data ?? []), [formsState.data]);
   const foldedSearch = foldSearchText(search.trim());
-  const status = connection.needsPairing
-    ? text.connections.needsPairing
-    : text.connections.status[connection.status];
+  const status = describeStatus(connection);
+  // Renders again as the subtitle's time ages.
   useNow(TIME_AGO_INTERVAL_MS);
 
   useEffect(() => {

@@ -1,25 +1,21 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useTheme } from '@/context/ThemeContext';
 import { sizes } from '@/styles/metrics';
-import type { QueryState, RecordList } from '@/sync/types';
+import type { RecordList } from '@/sync/types';
 import { text } from '@/text';
 
 interface RecordListFooterProps {
-  listState: QueryState<RecordList>;
+  list: RecordList | null;
   onLoadMore(): void;
 }
 
 /** Pages load on scrolling; the button is for screen readers and for a page that failed. */
-export function RecordListFooter({
-  listState: { data, errorCode },
-  onLoadMore,
-}: RecordListFooterProps) {
+export function RecordListFooter({ list, onLoadMore }: RecordListFooterProps) {
   const { colors } = useTheme();
-  if (!data?.hasMore) return null;
-  if (data.isLoadingMore) {
+  if (!list?.hasMore) return null;
+  if (list.isLoadingMore) {
     return (
       <ActivityIndicator
         aria-label={text.records.loadingMore}
@@ -28,16 +24,7 @@ export function RecordListFooter({
       />
     );
   }
-  return (
-    <>
-      {errorCode === 'unreachable' && (
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {text.records.endOfCache}
-        </AppText>
-      )}
-      <Button variant="plain" label={text.records.loadMore} onPress={onLoadMore} />
-    </>
-  );
+  return <Button variant="plain" label={text.records.loadMore} onPress={onLoadMore} />;
 }
 
 const styles = StyleSheet.create({ spinner: { height: sizes.touchTarget } });

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { describeErrorCode } from '@/format/describeError';
 import { getFieldLabel } from '@/format/getFieldLabel';
 import { joinDetails } from '@/format/joinDetails';
@@ -56,6 +57,22 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
   const isReadOnly = form.readOnly ?? false;
   const columnLabels = form.listColumns.map((field) => getFieldLabel(form, field));
   const retry = () => void screen.refresh();
+  // Where height is scarce, the notices scroll away with the rows.
+  const { isLandscape, isNarrow } = useScreenLayout();
+  const arePinned = !isLandscape && !isNarrow;
+  const notices = (
+    <>
+      <RecordListNotice
+        connection={connection}
+        listState={listState}
+        isSearching={search !== ''}
+        isReadOnly={isReadOnly}
+        onRetry={retry}
+      />
+      <CameraPermissionNotice />
+    </>
+  );
+
   return (
     <Screen
       title={form.name}
@@ -77,14 +94,7 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
             onChange={screen.setSearchInput}
             onScan={screen.handleScan}
           />
-          <RecordListNotice
-            connection={connection}
-            listState={listState}
-            isSearching={search !== ''}
-            isReadOnly={isReadOnly}
-            onRetry={retry}
-          />
-          <CameraPermissionNotice />
+          {arePinned && notices}
         </>
       }
     >
@@ -97,6 +107,7 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
         renderItem={({ item }) => (
           <RecordRow form={form} record={item} onOpen={screen.openRecord} />
         )}
+        header={!arePinned && notices}
         ListEmptyComponent={
           <NoRecords
             listState={listState}
@@ -109,7 +120,7 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
           />
         }
         ListFooterComponent={
-          <RecordListFooter listState={listState} onLoadMore={screen.loadMore} />
+          <RecordListFooter list={listState.data} onLoadMore={screen.loadMore} />
         }
         onEndReached={screen.loadMore}
         onViewableItemsChanged={screen.reportVisibleRows}

@@ -4,8 +4,11 @@ import { useCameraPermission } from '@/components/Camera/useCameraPermission';
 import { Scanner } from '@/components/Scanner/Scanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchCard } from '@/components/ui/SearchCard';
+import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { sizes } from '@/styles/metrics';
 import { text } from '@/text';
+
+const MAX_PLACEHOLDER_LENGTH = 26;
 
 interface RecordSearchCardProps {
   columnLabels: string[];
@@ -17,10 +20,13 @@ interface RecordSearchCardProps {
 export function RecordSearchCard({ columnLabels, value, onChange, onScan }: RecordSearchCardProps) {
   const [isScanning, setIsScanning] = useState(false);
   const isCameraDenied = useCameraPermission().isDenied;
+  const { isNarrow } = useScreenLayout();
+  const placeholder = text.records.searchPlaceholder(columnLabels);
+  const isPlaceholderFitting = !isNarrow && placeholder.length <= MAX_PLACEHOLDER_LENGTH;
   return (
     <SearchCard
       label={text.records.search}
-      placeholder={text.records.searchPlaceholder(columnLabels)}
+      placeholder={isPlaceholderFitting ? placeholder : undefined}
       value={value}
       onChange={onChange}
     >

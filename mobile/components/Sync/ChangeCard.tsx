@@ -1,19 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tag, TagRow } from '@/components/ui/Tag';
+import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import type { ChangeSummary } from '@/models/ChangeSummary';
 import { spacing } from '@/styles/metrics';
 import { text } from '@/text';
 
 import { CHANGE_STATE_STYLES } from './ChangeStateTag';
 import type { ChangeDescription } from './describeChange';
-
-/** In a narrower window, measured in unscaled text, the tag moves under the description. */
-const MIN_WIDTH_FOR_TRAILING_TAG = 350;
 
 interface ChangeCardProps {
   change: ChangeSummary;
@@ -22,8 +20,7 @@ interface ChangeCardProps {
 }
 
 export function ChangeCard({ change, description, onPress }: ChangeCardProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_TAG;
+  const { isNarrow } = useScreenLayout();
   const { icon, tone } = CHANGE_STATE_STYLES[change.state];
   const tag = <Tag label={text.sync.state[change.state]} tone={tone} />;
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -59,7 +60,12 @@ export function ChangeSheet({
       <IconHeading
         {...CHANGE_STATE_STYLES[change.state]}
         title={description.title}
-        message={`${description.summary}\n${description.reason ?? text.sync.keptUntilSent}`}
+        message={description.summary}
+      />
+      <Banner
+        icon="information-circle-outline"
+        tone={CHANGE_STATE_STYLES[change.state].tone}
+        message={description.reason ?? text.sync.keptUntilSent}
       />
       {actions
         .filter((action) => action !== false)

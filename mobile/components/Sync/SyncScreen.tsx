@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/Connections/ConnectionBanner';
+import { describeStatus } from '@/components/Connections/describeStatus';
 import { Banner } from '@/components/ui/Banner';
 import { IconHeading } from '@/components/ui/IconHeading';
 import { Screen } from '@/components/ui/Screen';
@@ -15,7 +16,7 @@ import { ChangeCard } from './ChangeCard';
 import { ChangeSheet } from './ChangeSheet';
 import type { SyncListItem } from './groupChanges';
 import { SyncStatusCard } from './SyncStatusCard';
-import { isChangeActionable, useSyncScreen } from './useSyncScreen';
+import { useSyncScreen } from './useSyncScreen';
 
 export function SyncScreen({ connectionId }: { connectionId: string }) {
   const screen = useSyncScreen(connectionId);
@@ -24,11 +25,12 @@ export function SyncScreen({ connectionId }: { connectionId: string }) {
 
   function renderItem({ item }: { item: SyncListItem }) {
     if ('sectionTitle' in item) return <SectionTitle title={item.sectionTitle} />;
+    const isActionable = item.state !== 'sending' && item.state !== 'done';
     return (
       <ChangeCard
         change={item}
         description={screen.describe(item)}
-        onPress={isChangeActionable(item) ? () => screen.selectChange(item) : undefined}
+        onPress={isActionable ? () => screen.selectChange(item) : undefined}
       />
     );
   }
@@ -64,14 +66,14 @@ export function SyncScreen({ connectionId }: { connectionId: string }) {
   return (
     <Screen
       title={text.sync.title}
-      subtitle={joinDetails(connection.name, text.connections.status[connection.status])}
+      subtitle={joinDetails(connection.name, describeStatus(connection))}
       onBack={screen.goBack}
     >
       <ScreenList
         data={screen.items}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
-        ListHeaderComponent={listHeader}
+        header={listHeader}
         ListEmptyComponent={
           <View style={styles.empty}>
             <IconHeading

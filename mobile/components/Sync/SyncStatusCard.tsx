@@ -47,7 +47,8 @@ export function SyncStatusCard({
       {progress && (
         <ProgressBar
           label={text.sync.progress}
-          fraction={progress.sentCount / Math.max(1, progress.totalCount)}
+          // The change under way counts as half sent.
+          fraction={Math.min(1, (progress.sentCount + 0.5) / progress.totalCount)}
         />
       )}
       <Button label={text.sync.syncNow} icon="sync-outline" isBusy={isSyncing} onPress={onSync} />

@@ -18,11 +18,6 @@ import { groupChanges } from './groupChanges';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
-/** A change on its way, or done, can no longer be edited or discarded. */
-export function isChangeActionable({ state }: ChangeSummary): boolean {
-  return state !== 'sending' && state !== 'done';
-}
-
 export function useSyncScreen(connectionId: string) {
   const navigation = useRootNavigation();
   const formatter = useFormatter();
@@ -77,7 +72,7 @@ export function useSyncScreen(connectionId: string) {
     queue,
     isSyncing,
     selectedChange: queue.changes.find(
-      (change) => change.id === selectedId && isChangeActionable(change),
+      (change) => change.id === selectedId && ['queued', 'failed'].includes(change.state),
     ),
     describe: (change: ChangeSummary) =>
       describeChange(change, { forms, conflicts: queue.conflicts, formatter, now }),

@@ -1,9 +1,12 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` when it appears or changes. */
+/** Has the screen reader speak `message` when it appears or changes, unless its screen is covered. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    const isCovered = navigation?.isFocused() === false;
+    if (message && !isCovered) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, navigation]);
 }

@@ -3,15 +3,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/styles/metrics';
 
+/** In points divided by the font scale, so large text makes any phone narrow. */
+const NARROW_WIDTH = 370;
+
 /** Follows rotation. `sideMargin` clears the notch and centres the content on a tablet. */
 export function useScreenLayout() {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = width > height;
   const maxWidth = isLandscape ? sizes.maxLandscapeContentWidth : sizes.maxPortraitContentWidth;
   const safeMargin = Math.max(insets.left, insets.right) + sizes.screenMargin;
   return {
     isLandscape,
+    isNarrow: width / fontScale < NARROW_WIDTH,
     insets,
     sideMargin: Math.max(safeMargin, (width - maxWidth) / 2),
     bottomMargin: Math.max(insets.bottom, spacing.md),
