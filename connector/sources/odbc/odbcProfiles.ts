@@ -38,7 +38,7 @@ const STANDARD_DIALECT: OdbcProfile['dialect'] = {
   defaultValuesClause: sql`default values`,
 };
 
-const FILE_CONNECTION_LIMITS = { read: 1, filter: 1, search: 1, write: 1 };
+const FILE_CONNECTION_LIMITS = { read: 2, filter: 1, search: 1, write: 1 };
 
 export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
   sqlServer: {
@@ -85,9 +85,11 @@ export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
     setupStatements: [MYSQL_SESSION_SETUP],
     columnDetailsQuery: `select '', c.table_name, c.column_name,
         c.extra regexp '(VIRTUAL|STORED) GENERATED', c.column_type, k.ordinal_position
-      from information_schema.columns c left join information_schema.key_column_usage k
-        on k.table_schema = database() and k.constraint_name = 'PRIMARY'
-        and k.table_name = c.table_name and k.column_name = c.column_name
+      from information_schema.columns c left join (
+        select distinct table_name, column_name, ordinal_position
+        from information_schema.key_column_usage
+        where table_schema = database() and constraint_name = 'PRIMARY'
+      ) k on k.table_name = c.table_name and k.column_name = c.column_name
       where c.table_schema = database()`,
     readOnlyTablesQuery: `select table_name from information_schema.tables
       where table_schema = database()

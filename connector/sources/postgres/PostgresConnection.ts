@@ -27,6 +27,7 @@ const SESSION_SETUP_QUERY = `select pg_backend_pid(), current_setting('server_en
   set_config('client_encoding', 'UTF8', false),
   set_config('DateStyle', 'ISO', false),
   set_config('extra_float_digits', '3', false),
+  set_config('synchronous_commit', replace(current_setting('synchronous_commit'), 'off', 'local'), false),
   set_config('lock_timeout', '${LOCK_TIMEOUT_MS}', false),
   set_config('idle_in_transaction_session_timeout', '${IDLE_TRANSACTION_TIMEOUT_MS}', false)`;
 
@@ -41,9 +42,12 @@ const rawTypes: pg.CustomTypesConfig = {
 function convertDatabaseError(error: pg.DatabaseError): DriverError {
   const sqlState = error.code ?? '';
   const code = classifySqlState(sqlState);
+  const context = error.where ?? '';
+  const isFromTrigger = context.includes('PL/');
   // Data errors and RAISE can quote a value. Other messages name only database objects.
-  const isMessageSafe = /^(?:0[8A]|2[358]|3D|4|5)/.test(sqlState);
-  const parameterNumber = sqlState.startsWith('22') && /\$(\d+)/.exec(error.where ?? '')?.[1];
+  const isMessageSafe = !isFromTrigger && /^(?:0[8A]|2[358]|3D|4|5)/.test(sqlState);
+  const parameterNumber =
+    !isFromTrigger && sqlState.startsWith('22') && /\$(\d+)/.exec(context)?.[1];
   return new DriverError({
     code,
     detail: `${isMessageSafe ? `${error.message}, ` : ''}SQLSTATE ${sqlState}`,
@@ -119,8 +123,10 @@ export class PostgresConnection implements SqlConnection {
     }
   }
 
-  /** Does not wait for the reply, so that BEGIN shares a round trip with the first statement. */
+  /** Does not wait for the reply, so that BEGIN shares a packet with the first statement. */
   beginTransaction(): Promise<unknown> {
+    this.socket.cork();
+    process.nextTick(() => this.socket.uncork());
     this.sendQuery({ text: 'begin', rowMode: 'array' }).catch(() => this.close());
     return Promise.resolve();
   }

@@ -16,7 +16,8 @@ function hashColumns(table: SqlTable, columns: SqlColumn[]): Sql {
     const column = columns.find(({ ordinal }) => ordinal === index + 1);
     return column ? referenceColumn(table, column) : sql`null`;
   });
-  return sql`md5(rtrim(row(${sql.join(fields)})::text, ',)'))`;
+  // Trailing nulls are trimmed as bytes, which is much faster than trimming UTF-8 text.
+  return sql`md5(btrim(textsend(row(${sql.join(fields)})::text), ',)'))`;
 }
 
 function convertToText(reference: Sql, column: SqlColumn): Sql {

@@ -17,7 +17,11 @@ import type { ColumnCodec, ColumnType } from '../sql/SqlDialect';
 const MODIFIER_OFFSET = 4;
 const UUID_PATTERN = /^\{?(?:[\da-f]{4}-?){8}\}?$/i;
 
-const timestampCodec: ColumnCodec = { ...textCodec, decode: decodeDatetime };
+/** With DateStyle ISO, only the separator differs from the canonical form. */
+const timestampCodec: ColumnCodec = {
+  ...textCodec,
+  decode: (storedValue) => decodeText(storedValue).replace(' ', 'T'),
+};
 
 export const instantCodec: ColumnCodec = {
   ...textCodec,

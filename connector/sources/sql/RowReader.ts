@@ -12,6 +12,8 @@ import type { SqlColumn } from './SqlDialect';
 
 const FIRST_BATCH_SIZE = 500;
 const MAX_BATCH_SIZE = 8_000;
+/** Without an index on the key, every batch scans the table, so there must be few. */
+const MAX_UNINDEXED_BATCH_SIZE = 128_000;
 /** A search is normally ended earlier, by its AbortSignal. */
 const SEARCH_TIMEOUT_MS = 60_000;
 
@@ -82,6 +84,7 @@ export class RowReader {
     const columns = getSearchedColumns(this.selection, search);
     const rows: SourceRow[] = [];
     let after = query.after;
+    const maxBatchSize = this.selection.isKeyEnforced ? MAX_BATCH_SIZE : MAX_UNINDEXED_BATCH_SIZE;
     let batchSize = FIRST_BATCH_SIZE;
     while (rows.length < limit) {
       const batchQuery = { ...query, after, limit: batchSize };
@@ -89,7 +92,7 @@ export class RowReader {
       for (const key of batch.keys) rows.push(...(await this.readRows({ key, limit: 1 })));
       if (!batch.lastKey || query.key) break;
       after = batch.lastKey;
-      batchSize = Math.min(batchSize * 4, MAX_BATCH_SIZE);
+      batchSize = Math.min(batchSize * 4, maxBatchSize);
     }
     return rows;
   }

@@ -12,7 +12,7 @@ import { SourceError } from '../SourceError';
 import { Catalog, findColumn } from './Catalog';
 import { executeStatement } from './compileStatement';
 import { ConnectionPool } from './ConnectionPool';
-import { createUnavailableError, DriverError } from './DriverError';
+import { createSourceError, createUnavailableError, DriverError } from './DriverError';
 import { encodeKey } from './encodeValues';
 import { enforceTimeout } from './enforceTimeout';
 import { explainWriteFailure } from './explainWriteFailure';
@@ -188,9 +188,16 @@ export class SqlSource implements Source {
     if (!step) return error;
     if (isSchemaMismatch(error)) {
       // These throw unknown_field if the step itself names something that no longer exists.
-      const { table } = (await this.loadCatalog()).resolveSelection(step.selection);
+      const liveCatalog = await this.loadCatalog();
+      const { table } = liveCatalog.resolveSelection(step.selection);
       for (const name of Object.keys(step.values)) findColumn(table, name);
-      return createUnavailableError(`the schema of "${table.name}" changed during the write`);
+      if (liveCatalog !== catalog) {
+        return createUnavailableError(`the schema of "${table.name}" changed during the write`);
+      }
+      // The missing object is one that a trigger or a default uses.
+      return error instanceof DriverError
+        ? createSourceError({ code: 'source_refused', detail: error.failure.detail })
+        : error;
     }
     if (!(error instanceof DriverError)) return error;
     const { table } = catalog.resolveSelection(step.selection);

@@ -6,7 +6,7 @@ import type { Source } from '../Source';
 import type { Sql, SqlColumn, SqlDialect } from '../sql/SqlDialect';
 import { SqlSource } from '../sql/SqlSource';
 import { WorkerConnection } from '../workers/WorkerConnection';
-import { readSqliteTables } from './readSqliteTables';
+import { readSqliteTables, type SampleCache } from './readSqliteTables';
 
 function convertToText(reference: Sql, { schema }: SqlColumn): Sql {
   if (!schema.scale) return reference;
@@ -17,11 +17,12 @@ function convertToText(reference: Sql, { schema }: SqlColumn): Sql {
 export function openSqliteSource(path: string): Source {
   const workerUrl = new URL('./sqlite.worker.ts', import.meta.url);
   const absolutePath = resolve(path);
+  const samples: SampleCache = new Map();
   const dialect: SqlDialect = {
     compiler: new SqliteQueryCompiler(),
     connectionLimits: { read: 2, filter: 1, search: 2, write: 1 },
     openConnection: () => WorkerConnection.open(workerUrl, absolutePath),
-    readTables: readSqliteTables,
+    readTables: (connection) => readSqliteTables(connection, samples),
     limitSyntax: 'limit',
     lockSyntax: 'transaction',
     hasRowComparison: true,

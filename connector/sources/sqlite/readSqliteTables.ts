@@ -17,11 +17,10 @@ import { getSqliteColumnType, needsSample } from './sqliteColumnTypes';
 const SAMPLED_ROW_COUNT = 1_000;
 
 const TABLES_QUERY = `
-  select list.name, list.type, definition.sql
-  from pragma_table_list list join sqlite_schema definition on definition.name = list.name
-  where list.schema = 'main' and list.type <> 'shadow' and definition.type in ('table', 'view')
-    and list.name not like 'sqlite\\_%' escape '\\'
-  order by list.name`;
+  select name, iif(rootpage = 0 and type = 'table', 'virtual', type), sql from sqlite_schema
+  where type in ('table', 'view') and name not like 'sqlite\\_%' escape '\\'
+    and name not in (select name from pragma_table_list where type = 'shadow')
+  order by name`;
 
 /** A primary key without an index of its own is the rowid. `hidden` is 2 or 3 when computed. */
 const COLUMNS_QUERY = `
@@ -31,28 +30,38 @@ const COLUMNS_QUERY = `
 
 /** A constraint may spell names in another case, and omit the columns of a primary key. */
 const FOREIGN_KEYS_QUERY = `
-  select fk.id, fk."from", parent.name, info.name
-  from pragma_foreign_key_list(?) fk
-  join sqlite_schema parent on parent.type = 'table' and parent.name = fk."table" collate nocase
-  join pragma_table_info(parent.name) info
+  select fk.id, fk."from", fk."table", info.name
+  from pragma_foreign_key_list(?) fk join pragma_table_info(fk."table") info
     on coalesce(info.name = fk."to" collate nocase, info.pk = fk.seq + 1)
   order by fk.id desc, fk.seq`;
 
 /** data_version is particular to a connection, and changes when any other connection commits. */
 const ROW_IDENTITY = sql`(select rowpad_session_id() || ':' || data_version || ':' || total_changes() from pragma_data_version)`;
 
+type TableRow = Record<'name' | 'type' | 'definition', string>;
+
 const quoteName = (name: string) => `"${name.replaceAll('"', '""')}"`;
+
+/** A stored value of each sampled column. Kept, so that a column's type and spelling are stable. */
+export type SampleCache = Map<string, SqlValue>;
 
 async function sampleColumn(
   connection: SqlConnection,
-  table: string,
+  samples: SampleCache,
+  { name: table, type, definition }: TableRow,
   column: string,
 ): Promise<SqlValue> {
+  const cacheKey = `${definition}\0${column}`;
+  const cachedSample = samples.get(cacheKey);
+  if (cachedSample !== undefined) return cachedSample;
   const firstRows = `select ${quoteName(column)} value from ${quoteName(table)} limit ${SAMPLED_ROW_COUNT}`;
   const { rows } = await connection.execute({
     sql: `select value from (${firstRows}) where value <> '' limit 1`,
   });
-  return rows[0]?.[0] ?? null;
+  const sample = rows[0]?.[0] ?? null;
+  // An empty column is sampled again later, unless that means computing a view.
+  if (sample !== null || type === 'view') samples.set(cacheKey, sample);
+  return sample;
 }
 
 async function readForeignKeys(connection: SqlConnection, table: string): Promise<ForeignKey[]> {
@@ -64,8 +73,10 @@ async function readForeignKeys(connection: SqlConnection, table: string): Promis
 
 async function readTable(
   connection: SqlConnection,
-  { name, type, definition }: Record<'name' | 'type' | 'definition', string>,
+  samples: SampleCache,
+  tableRow: TableRow,
 ): Promise<SqlTable> {
+  const { name, type, definition } = tableRow;
   const columnRows = nameResultColumns(
     (await connection.execute({ sql: COLUMNS_QUERY }, [name])).rows,
     ['name', 'type', 'isRequired', 'hasDefault', 'keyOrdinal', 'isGenerated'],
@@ -77,7 +88,9 @@ async function readTable(
     .map((row) => row.name);
   const keyNames = [...primaryKey, ...foreignKeys.flatMap((foreignKey) => foreignKey.columns)];
   const columns = columnRows.map(async (row) => {
-    const sample = needsSample(row.type) ? await sampleColumn(connection, name, row.name) : null;
+    const sample = needsSample(row.type)
+      ? await sampleColumn(connection, samples, tableRow, row.name)
+      : null;
     const columnType = getSqliteColumnType(row.type, sample, keyNames.includes(row.name));
     const attributes = {
       name: row.name,
@@ -104,15 +117,31 @@ async function readTable(
   };
 }
 
+/** Replaces the spelling of each referenced table by the table's own. */
+function resolveReferencedTables(tables: SqlTable[]): SqlTable[] {
+  const nameByLowerCase = new Map(tables.map(({ name }) => [name.toLowerCase(), name]));
+  return tables.map((table) => ({
+    ...table,
+    foreignKeys: table.foreignKeys.map((foreignKey) => ({
+      ...foreignKey,
+      referencedTable:
+        nameByLowerCase.get(foreignKey.referencedTable.toLowerCase()) ?? foreignKey.referencedTable,
+    })),
+  }));
+}
+
 /** Omits a view of a dropped table, and a virtual table whose extension is not loaded. */
-export async function readSqliteTables(connection: SqlConnection): Promise<SqlTable[]> {
+export async function readSqliteTables(
+  connection: SqlConnection,
+  samples: SampleCache,
+): Promise<SqlTable[]> {
   const tableRows = await selectMetadata(connection, TABLES_QUERY, ['name', 'type', 'definition']);
   const tables = tableRows.map((row) =>
-    readTable(connection, row).catch((error: unknown) => {
+    readTable(connection, samples, row).catch((error: unknown) => {
       const isUnreadable = error instanceof DriverError && error.code !== 'source_unavailable';
       if (isUnreadable && row.type !== 'table') return [];
       throw error;
     }),
   );
-  return (await Promise.all(tables)).flat();
+  return resolveReferencedTables((await Promise.all(tables)).flat());
 }

@@ -83,6 +83,13 @@ describe('SQLite values', () => {
 });
 
 describe('SQLite tables', () => {
+  it('reports a trigger that uses a dropped table as a refusal, not an outage', async () => {
+    const { items } =
+      await openItems(`create table items (id integer primary key); create table log (id);
+      create trigger audit after insert on items begin insert into log values (1); end; drop table log`);
+    await expect(items.insertRow({})).rejects.toMatchObject({ code: 'source_refused' });
+  });
+
   it('never replaces a row of a table with ON CONFLICT REPLACE', async () => {
     const { items } = await openItems(
       'create table items (id integer primary key on conflict replace); insert into items values (1)',
