@@ -1,12 +1,10 @@
 import { writeFileSync } from 'node:fs';
-import { connect } from 'node:net';
-import { pipeline } from 'node:stream';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createInstallation } from './cli/testing/createInstallation';
-import { listenOnLoopback } from './cli/testing/listenOnLoopback';
 import { WAIT_OPTIONS } from './cli/testing/startProcess';
+import { startTcpProxy } from './sources/testing/startTcpProxy';
 import { createTestDatabase } from './sources/testing/testDatabases';
 
 async function startWithForms() {
@@ -57,18 +55,12 @@ describe.skipIf(!process.env.TEST_POSTGRES_URL)('a database outage (TEST_POSTGRE
     const database = await createTestDatabase('postgres');
     onTestFinished(() => database.drop());
     await database.execute('create table sites (id serial primary key, name varchar(9))');
-    const url = new URL(database.sourceText);
-    const upstream = { host: url.hostname, port: Number(url.port || 5432) };
-    let isReachable = true;
-    const proxyPort = await listenOnLoopback((socket) =>
-      isReachable ? pipeline(socket, connect(upstream), socket, () => {}) : socket.destroy(),
-    );
-    url.host = `127.0.0.1:${proxyPort}`;
-    const installation = await createInstallation({ database: { sourceText: url.href } });
+    const proxy = await startTcpProxy(database.sourceText);
+    const installation = await createInstallation({ database: { sourceText: proxy.url } });
     await installation.runCli('forms', 'generate', '--all');
-    isReachable = false;
+    proxy.setState('down');
     const device = await (await installation.startServer()).pairDevice();
-    return { ...installation, device, endOutage: () => (isReachable = true) };
+    return { ...installation, device, endOutage: () => proxy.setState('up') };
   }
 
   it('serves the completed forms while it lasts', async () => {

@@ -7,8 +7,7 @@ import type { Source } from '../sources/Source';
 import type { PeriodicTask } from './runPeriodically';
 
 const FILE_POLL_INTERVAL_MS = 1_000;
-/** Reading the schema loads the source and resets its caches, so it is rare. */
-const SCHEMA_POLL_INTERVAL_MS = 5 * 60_000;
+const SCHEMA_POLL_INTERVAL_MS = 60_000;
 const RETRY_INTERVAL_MS = 10_000;
 
 /**
