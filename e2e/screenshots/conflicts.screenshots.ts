@@ -12,6 +12,15 @@ async function signRecord(phone, recordTitle) {
   await phone.tap('Save');
 }
 
+/** Runs in the page. Returns a PNG as base64. */
+function drawOfficeSignature() {
+  const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 200 });
+  const context = canvas.getContext('2d');
+  context.font = 'italic 84px serif';
+  context.fillText('M. Tanaka', 40, 130);
+  return canvas.toDataURL().split(',')[1];
+}
+
 async function deleteRecord(phone, recordTitle) {
   await phone.tapText(recordTitle);
   await phone.tap('More actions');
@@ -40,7 +49,7 @@ describeScreen('conflicts', {
     await phone.tap('Back');
     await phone.tap(/^Sync/);
 
-    const picture = await phone.page.getByRole('tablist').screenshot();
+    const picture = Buffer.from(await phone.page.evaluate(drawOfficeSignature), 'base64');
     connector.execute(
       "UPDATE inspections SET pressure = 3.8, fault = 'Part ordered for Tuesday', result = 'Fail' WHERE id = 2",
     );

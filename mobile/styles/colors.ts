@@ -30,7 +30,7 @@ export const lightColors = {
   backdrop: 'rgba(15, 23, 42, 0.55)',
   shadow: 'rgba(15, 23, 42, 0.1)',
   floatingShadow: 'rgba(15, 23, 42, 0.22)',
-  tabBar: 'rgba(255, 255, 255, 0.88)',
+  tabBar: 'rgba(255, 255, 255, 0.95)',
   // A signature is dark ink on opaque white, and a viewfinder is black, in both themes.
   paper: '#ffffff',
   ink: '#1e293b',
@@ -71,5 +71,5 @@ export const darkColors: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.35)',
   floatingShadow: 'rgba(0, 0, 0, 0.5)',
-  tabBar: 'rgba(30, 41, 59, 0.88)',
+  tabBar: 'rgba(30, 41, 59, 0.95)',
 };

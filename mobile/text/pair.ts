@@ -11,7 +11,7 @@ export const pairText = {
   addressExample: 'office.example.com:8443',
   addressInvalid: 'Enter the address that the desktop shows, such as 192.168.1.40:8443',
   code: 'Pairing code',
-  codeHint: 'Shown on the desktop. It works once, for 10 minutes.',
+  codeHint: 'Shown on the desktop for 10 minutes',
   codeIncomplete: 'Enter all 6 digits',
   name: 'Your name',
   nameHint: 'Shown on the records you change',
@@ -34,7 +34,7 @@ export const pairText = {
     },
     certificate: {
       title: 'Install the certificate',
-      subtitle: 'Needed once on each phone. See how.',
+      subtitle: 'Needed once on each phone.',
     },
   },
   certificate: {

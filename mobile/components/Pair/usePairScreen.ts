@@ -51,7 +51,7 @@ export function usePairScreen(connectionId: string | undefined) {
     if (!(error instanceof ConnectorError)) {
       showToast('error', text.common.storageFailed, text.common.storageFailedHelp);
     } else if (error.code === 'pairing_code_incorrect') {
-      form.setError('code', { message: describeErrorCode(error.code) });
+      form.setError('code', { message: describeErrorCode(error.code) }, { shouldFocus: true });
     } else {
       setErrorCode(error.code);
     }

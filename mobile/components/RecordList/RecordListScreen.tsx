@@ -58,8 +58,7 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
   const columnLabels = form.listColumns.map((field) => getFieldLabel(form, field));
   const retry = () => void screen.refresh();
   // Where height is scarce, the notices scroll away with the rows.
-  const { isLandscape, isNarrow } = useScreenLayout();
-  const arePinned = !isLandscape && !isNarrow;
+  const { isShort } = useScreenLayout();
   const notices = (
     <>
       <RecordListNotice
@@ -76,7 +75,11 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
   return (
     <Screen
       title={form.name}
-      subtitle={joinDetails(connection.name, isDescending && text.records.newestFirst)}
+      subtitle={joinDetails(
+        connection.name,
+        isShort && listState.errorCode === 'unreachable' && text.common.offline,
+        isDescending && text.records.newestFirst,
+      )}
       onBack={onBack}
       headerActions={
         <IconButton
@@ -94,7 +97,7 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
             onChange={screen.setSearchInput}
             onScan={screen.handleScan}
           />
-          {arePinned && notices}
+          {!isShort && notices}
         </>
       }
     >
@@ -107,7 +110,7 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
         renderItem={({ item }) => (
           <RecordRow form={form} record={item} onOpen={screen.openRecord} />
         )}
-        header={!arePinned && notices}
+        header={isShort && notices}
         ListEmptyComponent={
           <NoRecords
             listState={listState}

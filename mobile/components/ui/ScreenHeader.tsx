@@ -10,6 +10,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useScreenLayout } from './useScreenLayout';
 
+/** The header never scrolls away, so like a system navigation bar it grows less than the body. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -20,8 +23,13 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, headerActions }: ScreenHeaderProps) {
   const { colors } = useTheme();
-  const { isLandscape, insets, sideMargin } = useScreenLayout();
-  const lineCount = isLandscape ? 1 : 2;
+  const { isLandscape, isNarrow, insets, sideMargin } = useScreenLayout();
+  const textProps = {
+    color: 'onHeader',
+    numberOfLines: isLandscape ? 1 : 2,
+    maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
+    style: styles.shrinking,
+  } as const;
   return (
     <LinearGradient
       colors={[colors.headerStart, colors.headerEnd]}
@@ -45,20 +53,13 @@ export function ScreenHeader({ title, subtitle, onBack, headerActions }: ScreenH
       <View style={[styles.titles, isLandscape && styles.landscapeTitles]}>
         <AppText
           role="heading"
-          variant={onBack || isLandscape ? 'title' : 'screenTitle'}
-          color="onHeader"
-          numberOfLines={lineCount}
-          style={styles.shrinking}
+          variant={onBack || isLandscape || isNarrow ? 'title' : 'screenTitle'}
+          {...textProps}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText
-            variant="caption"
-            color="onHeader"
-            numberOfLines={lineCount}
-            style={styles.shrinking}
-          >
+          <AppText variant="caption" {...textProps}>
             {subtitle}
           </AppText>
         ) : null}

@@ -20,7 +20,7 @@ export function Tag({ label, icon, tone = 'neutral' }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={13} color={text} />}
-      <AppText variant="tag" color={text} style={styles.label}>
+      <AppText variant="tag" color={text} isTabular style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -3,8 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/styles/metrics';
 
-/** In points divided by the font scale, so large text makes any phone narrow. */
+// In points divided by the font scale, so large text makes any phone narrow and short.
 const NARROW_WIDTH = 370;
+const SHORT_HEIGHT = 560;
 
 /** Follows rotation. `sideMargin` clears the notch and centres the content on a tablet. */
 export function useScreenLayout() {
@@ -16,6 +17,7 @@ export function useScreenLayout() {
   return {
     isLandscape,
     isNarrow: width / fontScale < NARROW_WIDTH,
+    isShort: height / fontScale < SHORT_HEIGHT,
     insets,
     sideMargin: Math.max(safeMargin, (width - maxWidth) / 2),
     bottomMargin: Math.max(insets.bottom, spacing.md),
