@@ -10,6 +10,10 @@ import { createId } from './ids';
 
 const LOCAL_IMAGE_PATTERN = /^local-image:([\da-f-]{36}\.(?:jpg|png|bmp))$/;
 
+export function isLocalImageValue(value: string): boolean {
+  return LOCAL_IMAGE_PATTERN.test(value);
+}
+
 function getFormat(path: string): ImageFormat {
   if (path.endsWith('.png')) return 'png';
   return path.endsWith('.bmp') ? 'bmp' : 'jpg';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createEdit, PHOTO_BYTES } from './testing/fixtures';
+import { createEdit, lineForm, orderForm, PHOTO_BYTES } from './testing/fixtures';
 import { createOfflineDevice, createTestDevice, flushPromises } from './testing/TestDevice';
 
 /** The device sets qty 4 on order 1 while the office sets its note and qty. */
@@ -56,6 +56,22 @@ describe('a conflict', () => {
       { state: 'queued', isBlocked: true },
       { state: 'done' },
     ]);
+  });
+
+  it('does not name the previous writer when the office left the stamp columns alone', async () => {
+    const device = await createTestDevice();
+    device.connector.setForms([
+      { ...orderForm, updatedAtField: 'at', updatedByField: 'by' },
+      lineForm,
+    ]);
+    await device.updateOrder('1', { qty: '4' });
+    const { record } = await device.readDetail('1');
+    device.connector.updateRows('orders', { id: '1' }, { qty: '9' });
+    await device.save(createEdit(record, { qty: '6' }));
+    expect(device.queue.conflicts[0].serverRecord).toMatchObject({
+      updatedAt: null,
+      updatedBy: null,
+    });
   });
 
   it('survives a restart', async () => {

@@ -1,5 +1,5 @@
 import { findControlByField, getWritableFields, isImageControl } from '@rowpad/protocol/formFields';
-import type { FieldValues } from '@rowpad/protocol/record';
+import type { FieldValues, FormRecord } from '@rowpad/protocol/record';
 
 import type { Conflict } from '@/models/ChangeSummary';
 import { getRecordTitle } from '@/models/recordTitle';
@@ -21,6 +21,13 @@ function listChain({ queue }: SessionContext, { change, key }: QueueItem): Queue
   return [...chain.values()];
 }
 
+/** A desktop program may leave the stamp columns alone, which then name an earlier writer. */
+function omitStaleStamp(serverRecord: FormRecord, { base }: QueuedChange): FormRecord {
+  const isStale =
+    serverRecord.updatedAt === base?.updatedAt && serverRecord.updatedBy === base.updatedBy;
+  return isStale ? { ...serverRecord, updatedAt: null, updatedBy: null } : serverRecord;
+}
+
 export function describeConflict(context: SessionContext, item: QueueItem): Conflict | undefined {
   const { change, entry, key } = item;
   const { outcome } = change.progress;
@@ -40,7 +47,7 @@ export function describeConflict(context: SessionContext, item: QueueItem): Conf
     localValues: local.values,
     localLookupTexts: local.lookupTexts,
     changedFields: [...new Set(chain.flatMap(({ values }) => Object.keys(values)))],
-    serverRecord: outcome.serverRecord,
+    serverRecord: outcome.serverRecord && omitStaleStamp(outcome.serverRecord, change),
   };
 }
 
