@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { runSimulation } from './runSimulation';
 
-const PROGRESS_INTERVAL = 250;
+const PROGRESS_INTERVAL = 100;
 const MAX_VIOLATION_COUNT = 20;
 
 async function main(): Promise<void> {
@@ -21,13 +21,14 @@ async function main(): Promise<void> {
     firstSeed,
     scheduleCount: positiveInteger.parse(values.count),
     maxViolationCount: MAX_VIOLATION_COUNT,
-    onScheduleEnd() {
+    onScheduleEnd(violation) {
+      if (violation) console.log(`seed ${violation.seed}: ${violation.message}`);
       finishedCount += 1;
       if (finishedCount % PROGRESS_INTERVAL === 0) console.log(`${finishedCount} schedules run`);
     },
   });
   console.table(eventCounts);
-  for (const { seed, message } of violations) console.log(`seed ${seed}: ${message}`);
+
   console.log(`${finishedCount} schedules from seed ${firstSeed}: ${violations.length} violations`);
   process.exitCode = violations.length > 0 ? 1 : 0;
 }

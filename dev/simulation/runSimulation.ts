@@ -13,19 +13,25 @@ import type { SimulatedDevice } from './SimulatedDevice';
 
 const SETUP_SEED = -1;
 
+interface Violation {
+  seed: number;
+  kind: PromiseViolation['kind'];
+  message: string;
+}
+
 interface SimulationOptions {
   firstSeed: number;
   scheduleCount: number;
   /** The run ends at this many violations. */
   maxViolationCount?: number;
-  onScheduleEnd?(seed: number): void;
+  onScheduleEnd?(violation: Violation | undefined): void;
   /** These two let a test take a safeguard away. */
   wrapSource?(source: Source): Source;
   beforeConnectorStart?(dataDirectory: string): void;
 }
 
 interface SimulationResult {
-  violations: { seed: number; kind: PromiseViolation['kind']; message: string }[];
+  violations: Violation[];
   eventCounts: EventCounts;
 }
 
@@ -75,7 +81,7 @@ async function runSchedules(
         throw new Error(`seed ${seed} failed`, { cause: error });
       result.violations.push({ seed, kind: error.kind, message: error.message });
     }
-    options.onScheduleEnd?.(seed);
+    options.onScheduleEnd?.(result.violations.find((violation) => violation.seed === seed));
     if (result.violations.length >= maxViolationCount) break;
   }
   return result;
