@@ -52,6 +52,10 @@ describe('SQL Server', () => {
     expect(codec.encode('2027-03-14T02:30:00Z')).toBe('2027-03-14 02:30:00 +00:00');
   });
 
+  it('shortens the digits of a float', () => {
+    expect(getType('float', SqlType.float).codec.decode('0.10000000000000001')).toBe('0.1');
+  });
+
   it('restores the leading zero of a decimal', () => {
     expect(getType('money', SqlType.decimal, 19, 4).codec.decode('-.5000')).toBe('-0.5000');
   });

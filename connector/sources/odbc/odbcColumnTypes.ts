@@ -57,6 +57,13 @@ const castInstantCodec: ColumnCodec = {
   wrapParameter: (parameter) => sql`cast(cast(${parameter} as text) as timestamptz)`,
 };
 
+/** SQL Server spells the double 0.1 with 17 digits. */
+const shortestFloatCodec: ColumnCodec = {
+  ...floatCodec,
+  decode: (storedValue) =>
+    decodeNumber(Number.isFinite(Number(storedValue)) ? Number(storedValue) : storedValue),
+};
+
 /** A size of 0 binds each value with its own length. */
 const bindAs = (code: number): ParameterType => ({ code, size: 0, scale: 0 });
 
@@ -84,7 +91,7 @@ function getFixedType({ code, size, scale, name }: OdbcType): ColumnType | undef
   }
   const [, precision, declaredScale] = /^(?:decimal|numeric)\((\d+), ?(\d+)\)/i.exec(name) ?? [];
   if (precision) return getDecimalType(Number(precision), Number(declaredScale));
-  if (/^float/i.test(name)) return { dataType: 'decimal', codec: floatCodec };
+  if (name === 'unconstrained') return { dataType: 'decimal', codec: floatCodec };
   const bitCount = BIT_COUNT_BY_TYPE[code];
   if (bitCount)
     return { dataType: 'int', codec: createIntegerCodec(bitCount, /unsigned/i.test(name)) };
@@ -95,7 +102,7 @@ function getFixedType({ code, size, scale, name }: OdbcType): ColumnType | undef
     case SqlType.float:
     case SqlType.real:
     case SqlType.double:
-      return { dataType: 'decimal', codec: floatCodec };
+      return { dataType: 'decimal', codec: shortestFloatCodec };
     case SqlType.date:
       return { dataType: 'date', codec: zonelessCodec };
     case SqlType.timestamp:

@@ -72,7 +72,7 @@ export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
     defaultSchemaQuery: 'select current_schema()',
     columnDetailsQuery: `select table_schema, table_name, column_name,
         cast(is_identity = 'YES' or is_generated = 'ALWAYS' as integer),
-        case when data_type = 'numeric' and numeric_precision is null then 'float' end
+        case when data_type = 'numeric' and numeric_precision is null then 'unconstrained' end
       from information_schema.columns where table_schema !~ '^(pg_|information_schema)'`,
     returning: { insert: 'key', update: 'key' },
   },

@@ -100,6 +100,13 @@ describeEachDriver('A database that others use', ({ engine, getSourceText }) => 
     expect(writableColumns.map((column) => column.name)).not.toContain('total');
   });
 
+  it('reports ON DELETE RESTRICT as still_referenced', async () => {
+    const { items } = await openItems(`${ITEMS_SCRIPT}
+      create table parts (item_id integer, foreign key (item_id) references items (id) on delete restrict);
+      insert into parts values (1)`);
+    await expect(items.deleteRow('1')).rejects.toMatchObject({ code: 'still_referenced' });
+  });
+
   it('reports a failed CHECK as value_invalid', async () => {
     const { items } = await openItems(
       'create table items (id integer primary key, qty integer check (qty > 0)); insert into items values (1, 1)',

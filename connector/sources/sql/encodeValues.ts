@@ -8,7 +8,7 @@ import { createSourceError } from './DriverError';
 import type { SqlValue } from './SqlConnection';
 import type { SqlColumn, StoredValue } from './SqlDialect';
 
-export function encodeKeyPart({ codec }: SqlColumn, text: string): StoredValue | undefined {
+function encodeKeyPart({ codec }: SqlColumn, text: string): StoredValue | undefined {
   return codec.encodeKey ? codec.encodeKey(text) : codec.encode(text);
 }
 

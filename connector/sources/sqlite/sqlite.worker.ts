@@ -75,8 +75,11 @@ serveConnection({
   openSession: (path) => new SqliteSession(path),
   classifyError(error) {
     if (error instanceof Database.SqliteError) {
-      // The message of RAISE is the trigger's own, and may quote a value.
-      const isRaised = error.code === 'SQLITE_CONSTRAINT_TRIGGER';
+      // The message of RAISE is the trigger's own, and may quote a value. ON DELETE RESTRICT
+      // has the same result code.
+      const isRaised =
+        error.code === 'SQLITE_CONSTRAINT_TRIGGER' &&
+        error.message !== 'FOREIGN KEY constraint failed';
       const failure = classifySqliteError(isRaised ? error.code : error.message);
       const isBusy = error.code.startsWith('SQLITE_BUSY');
       return { failure, isConnectionLost: failure.code === 'source_unavailable' && !isBusy };
