@@ -56,6 +56,7 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
   const refreshControl = useRefreshControl(screen.refresh);
   const isReadOnly = form.readOnly ?? false;
   const columnLabels = form.listColumns.map((field) => getFieldLabel(form, field));
+  const isOfferingScannedRecord = screen.createScannedRecord !== undefined;
   const retry = () => void screen.refresh();
   // Where height is scarce, the notices scroll away with the rows.
   const { isShort } = useScreenLayout();
@@ -130,7 +131,7 @@ function FormRecords({ connectionId, form, onBack }: FormRecordsProps) {
         refreshControl={refreshControl}
         hasFloatingControl={!isReadOnly}
       />
-      {!isReadOnly && (
+      {!isReadOnly && !isOfferingScannedRecord && (
         <FloatingButton label={text.common.newRecord} icon="add" onPress={screen.createRecord} />
       )}
     </Screen>

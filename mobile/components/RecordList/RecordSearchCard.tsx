@@ -1,14 +1,16 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useCameraPermission } from '@/components/Camera/useCameraPermission';
 import { Scanner } from '@/components/Scanner/Scanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchCard } from '@/components/ui/SearchCard';
-import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { sizes } from '@/styles/metrics';
 import { text } from '@/text';
 
-const MAX_PLACEHOLDER_LENGTH = 26;
+// Estimates, in points, of the margins and icons around the placeholder, and of one character.
+const SURROUNDING_WIDTH = 165;
+const CHARACTER_WIDTH = 7.4;
 
 interface RecordSearchCardProps {
   columnLabels: string[];
@@ -20,9 +22,10 @@ interface RecordSearchCardProps {
 export function RecordSearchCard({ columnLabels, value, onChange, onScan }: RecordSearchCardProps) {
   const [isScanning, setIsScanning] = useState(false);
   const isCameraDenied = useCameraPermission().isDenied;
-  const { isNarrow } = useScreenLayout();
+  const { width, fontScale } = useWindowDimensions();
   const placeholder = text.records.searchPlaceholder(columnLabels);
-  const isPlaceholderFitting = !isNarrow && placeholder.length <= MAX_PLACEHOLDER_LENGTH;
+  const isPlaceholderFitting =
+    placeholder.length * CHARACTER_WIDTH * fontScale <= width - SURROUNDING_WIDTH;
   return (
     <SearchCard
       label={text.records.search}

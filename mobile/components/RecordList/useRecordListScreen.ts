@@ -23,7 +23,12 @@ export function useRecordListScreen(connectionId: string, form: FormDefinition) 
   const options = useMemo(() => ({ formId, search, isDescending }), [formId, search, isDescending]);
   const query = useMemo(() => session.createRecordListQuery(options), [session, options]);
   const listState = useLiveQuery(query);
-  const scanField = isScanned ? findScanField(form) : undefined;
+  // Offline, a form without a cache has no data at all.
+  const hasNoRecords = listState.data
+    ? listState.data.records.length === 0
+    : listState.errorCode === 'unreachable';
+  const isScanUnmatched = isScanned && hasNoRecords;
+  const scanField = isScanUnmatched ? findScanField(form) : undefined;
 
   const openRecord = useCallback(
     (key: string) =>

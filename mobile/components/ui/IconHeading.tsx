@@ -7,6 +7,7 @@ import type { Tone } from '@/styles/theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useScreenLayout } from './useScreenLayout';
 
 export interface IconHeadingProps {
   title: string;
@@ -19,10 +20,12 @@ export interface IconHeadingProps {
 
 /** A centred icon, title and message: the top of an empty state or a sheet. */
 export function IconHeading({ title, message, icon, tone, illustration }: IconHeadingProps) {
+  // On a short screen the picture would push the buttons out of view.
+  const { isShort } = useScreenLayout();
   const picture = illustration ?? (icon && <IconTile icon={icon} tone={tone} size={56} />);
   return (
     <View style={styles.heading}>
-      {picture ? <View style={styles.picture}>{picture}</View> : null}
+      {picture && !isShort ? <View style={styles.picture}>{picture}</View> : null}
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
