@@ -125,6 +125,7 @@ export class RecordEditor {
 
   /** Leaves the input in its draft. Resolves with false, and stays open, if that cannot be stored. */
   async closeWithDraft(): Promise<boolean> {
+    this.draftWriter.scheduleWrite();
     await this.draftWriter.flush();
     if (this.store.getState().hasDraftFailed) return false;
     this.store.setState({ activity: 'closed', hasUnsavedInput: false });

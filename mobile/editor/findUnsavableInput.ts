@@ -2,6 +2,8 @@ import type { FormDefinition } from '@rowpad/protocol/form';
 import { getWritableFields } from '@rowpad/protocol/formFields';
 
 import type { RecordEdit } from '@/models/RecordEdit';
+import { isLocalImageValue } from '@/sync/LocalImageStore';
+import { text } from '@/text';
 
 import { findForm } from './recordEdits';
 
@@ -18,7 +20,7 @@ export function findUnsavableInput(
   const writableFields = form ? getWritableFields(form, forms) : [];
   const ownInput = Object.entries(edit.values).flatMap(([field, value]) =>
     typeof value === 'string' && value !== '' && !writableFields.includes(field)
-      ? [edit.lookupTexts[field] ?? value]
+      ? [isLocalImageValue(value) ? text.values.image : (edit.lookupTexts[field] ?? value)]
       : [],
   );
   const childInput = Object.entries(edit.children).flatMap(([subFormId, edits]) => {

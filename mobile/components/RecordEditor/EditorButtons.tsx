@@ -32,14 +32,14 @@ export function EditorButtons(props: EditorButtonsProps & PlacementProps) {
     <>
       <IconButton
         {...stepProps}
-        icon={isInHeader ? 'arrow-back' : 'chevron-back'}
+        icon={isInHeader ? 'chevron-up' : 'chevron-back'}
         label={text.editor.previous(recordName)}
         isDisabled={!hasNeighbours}
         onPress={() => scope.runAction('prev')}
       />
       <IconButton
         {...stepProps}
-        icon={isInHeader ? 'arrow-forward' : 'chevron-forward'}
+        icon={isInHeader ? 'chevron-down' : 'chevron-forward'}
         label={text.editor.next(recordName)}
         isDisabled={!hasNeighbours}
         onPress={() => scope.runAction('next')}

@@ -96,6 +96,14 @@ it('shows the input of a column that was dropped while the draft waited', async 
   expect(await screen.findByText(/no field any more for: sky blue/)).toBeOnTheScreen();
 });
 
+it('shows the input of a draft whose form was removed', async () => {
+  const app = await renderItem([{ field: 'Name' }]);
+  await typeInto('Name', 'Valve 7');
+  app.connector.setForms([]);
+  await continueDraft(app);
+  expect(await screen.findByText('Your entries are kept: Valve 7')).toBeOnTheScreen();
+});
+
 it('removes the draft on Save', async () => {
   await renderInspection();
   await typeInto('Pressure (bar)', '5.5');

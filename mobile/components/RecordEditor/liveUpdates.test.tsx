@@ -5,6 +5,8 @@ import { press, typeInto } from '@/testing/userActions';
 
 import {
   addLine,
+  createItemForm,
+  renderItem,
   renderInspection,
   renderOrder,
   saveAndClose,
@@ -76,4 +78,15 @@ it('says so when the office deletes the record', async () => {
   const { connector } = await renderInspection();
   await applyChange(() => connector.deleteRows('inspections', { id: '4' }));
   expect(await screen.findByText('Deleted in the office')).toBeOnTheScreen();
+});
+
+it('keeps the input when a new design arrives while the record is open', async () => {
+  const { connector, services } = await renderItem([{ field: 'Name' }]);
+  await typeInto('Name', 'Valve 7');
+  await applyChange(() => services.lifecycle.setActivity('background'));
+  connector.setForms([createItemForm([{ field: 'Size' }, { field: 'Name' }], { version: 2 })]);
+  await applyChange(() => services.lifecycle.setActivity('active'));
+  await typeInto('Size', 'DN50');
+  await saveAndClose();
+  expect(connector.getRows('items')).toMatchObject([{ Name: 'Valve 7', Size: 'DN50' }]);
 });

@@ -8,6 +8,7 @@ import { goBack, press, typeInto } from '@/testing/userActions';
 
 import {
   chooseMenuAction,
+  openRecord,
   renderDemoRecord,
   renderInspection,
   renderItem,
@@ -106,6 +107,15 @@ describe('previous and next', () => {
     await renderInspection();
     await press(buttonName);
     expect(await screen.findByDisplayValue(expectedTag)).toBeOnTheScreen();
+  });
+
+  it("follows the list's order when it is reversed", async () => {
+    await renderInspection();
+    await goBack();
+    await press('Show newest first');
+    await openRecord('A-1042');
+    await press('Next record');
+    expect(await screen.findByDisplayValue('A-1041')).toBeOnTheScreen();
   });
 
   it('says so at the end of the list', async () => {

@@ -45,6 +45,7 @@ export function Calendar({ control, date, onSelect }: CalendarProps) {
       }}
       locale={languageTag.split('-')[0]}
       firstDayOfWeek={SUNDAY_FIRST_REGIONS.includes(regionCode ?? '') ? 0 : 1}
+      monthCaptionFormat="short"
       weekdaysHeight={WEEKDAYS_HEIGHT}
       containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget}
       components={COMPONENTS}

@@ -55,7 +55,7 @@ export function DateChooser({ control, value, onChoose }: DateChooserProps) {
                 />
               </View>
             ))}
-            <Button label={text.common.done} onPress={confirmInput} style={styles.cell} />
+            <Button label={text.common.done} onPress={confirmInput} />
           </View>
         </Field>
       )}
