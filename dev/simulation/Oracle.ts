@@ -68,6 +68,10 @@ export class Oracle {
         (it) => (isWholeOrder ? it.orderTag : it.recordTag) === recordTag,
       );
     }
+    if (!serverRecord && op !== 'delete') {
+      // Re-creating a record takes back the user's earlier delete of it.
+      this.waiveIntentions(deviceName, (it) => it.recordTag === recordTag && it.token === null);
+    }
     const recordId = `${deviceName}/${recordTag}`;
     const shownTokens = [
       ...(this.shownTokensByRecord.get(recordId) ?? []),

@@ -39,8 +39,8 @@ function parseRecordPage(response: AxiosResponse): TaggedRecordPage {
 function createHttpClient(config: AxiosRequestConfig): ConnectorClient {
   const instance = axios.create(config);
 
-  function sendRequest(request: AxiosRequestConfig): Promise<AxiosResponse> {
-    return instance.request(request).catch(convertRequestFailure);
+  function sendRequest<Body = unknown>(request: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
+    return instance.request<Body>(request).catch(convertRequestFailure);
   }
 
   return {
@@ -82,7 +82,7 @@ function createHttpClient(config: AxiosRequestConfig): ConnectorClient {
     },
     downloadAttachment: async (params) =>
       parseImage(
-        await sendRequest({
+        await sendRequest<ArrayBuffer>({
           url: '/attachments',
           params,
           responseType: 'arraybuffer',
