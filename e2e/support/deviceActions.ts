@@ -1,4 +1,4 @@
-export const PASSWORD = 'valve-7';
+const PASSWORD = 'valve-7';
 
 const SIGNATURE_STROKES = [
   [

@@ -10,7 +10,7 @@ import type { Settings, SettingsStore } from './settingsStore';
 export const MAX_FAILED_TRIES = 5;
 const BLOCK_MS = 60_000;
 
-export type PasswordCheck = 'correct' | 'wrong' | 'blocked';
+type PasswordCheck = 'correct' | 'wrong' | 'blocked';
 
 export interface LockState {
   isLocked: boolean;

@@ -42,7 +42,13 @@ export function ViewfinderLayout(props: ViewfinderLayoutProps) {
             onPress={props.onClose}
           />
           <View style={styles.title}>
-            <AppText role="heading" variant="cardTitle" color="onViewfinder" numberOfLines={1}>
+            <AppText
+              role="heading"
+              variant="cardTitle"
+              color="onViewfinder"
+              isCentered
+              numberOfLines={2}
+            >
               {props.title}
             </AppText>
           </View>
@@ -69,7 +75,7 @@ function createStyles({ colors }: Theme) {
       flexShrink: 1,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
-      borderRadius: radii.round,
+      borderRadius: radii.raisedCard,
       backgroundColor: colors.viewfinderButton,
     },
     headerAction: { width: sizes.touchTarget },
