@@ -74,6 +74,16 @@ describe('a conflict', () => {
     });
   });
 
+  it('arises when a column was dropped and the office also changed a value', async () => {
+    const device = await createOfflineDevice();
+    await device.updateOrder('1', { qty: '4' });
+    const controls = orderForm.controls.filter(({ field }) => field !== 'note');
+    device.connector.setForms([{ ...orderForm, controls }, lineForm]);
+    device.connector.updateRows('orders', { id: '1' }, { qty: '9' });
+    await device.setOnline(true);
+    expect(device.states).toEqual(['conflict']);
+  });
+
   it('survives a restart', async () => {
     const device = await createConflict();
     await device.restart();

@@ -55,7 +55,7 @@ async function createShopDatabase() {
   return database;
 }
 
-async function startRealHarness() {
+export async function startRealHarness() {
   const database = await createShopDatabase();
   const dataDirectory = join(dirname(database.sourceText), 'connector');
   await initializeDataDirectory({ dataDirectory, source: database.sourceText });
@@ -71,6 +71,8 @@ async function startRealHarness() {
       void database.execute(`UPDATE orders SET note = '${note}' WHERE id = ${id}`),
     expireLicence: () => (clockOffsetMs = PAST_EVALUATION_MS),
     stop: close,
+    database,
+    dataDirectory,
   };
 }
 

@@ -144,7 +144,8 @@ export class Sender {
     }
     attempts.sendingChangeId = null;
     attempts.uploadProgress = null;
-    if (!isDone(change)) return queue.updates.emit(null);
+    const currentChange = queue.index.findItem(change.id)?.change;
+    if (!currentChange || !isDone(currentChange)) return queue.updates.emit(null);
     this.waitingEntryIdsByChangeId.get(change.id)?.forEach((id) => this.candidateIds.add(id));
     this.waitingEntryIdsByChangeId.delete(change.id);
   }

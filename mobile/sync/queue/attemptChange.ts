@@ -1,9 +1,11 @@
 import type { ChangeRequest } from '@rowpad/protocol/api';
+import type { FormRecord } from '@rowpad/protocol/record';
 
 import { convertToConnectorError } from '@/api/ConnectorError';
 
 import type { SessionContext } from '../SessionContext';
 import { cacheUploadedImages, uploadImages } from './changeImages';
+import { isSchemaOnlyConflict, rebaseChange } from './conflicts';
 import type { QueueItem } from './QueueIndex';
 import { recordConflict, recordRefusal, recordSuccess, updateProgress } from './recordOutcome';
 import { resolveChange } from './resolveChange';
@@ -26,6 +28,24 @@ async function sendRequest(context: SessionContext, item: QueueItem, request: Ch
   await delivery.finally(() => context.insertsInFlight.delete(change.formId));
 }
 
+async function handleConflict(
+  context: SessionContext,
+  item: QueueItem,
+  serverRecord: FormRecord | null,
+): Promise<void> {
+  const { index, mutex } = context.queue;
+  if (!serverRecord || !isSchemaOnlyConflict(item.change, serverRecord)) {
+    return recordConflict(context, item, serverRecord);
+  }
+  const rebasedItem = await mutex.run(async () => {
+    const currentItem = index.findItem(item.change.id);
+    if (currentItem?.change !== item.change) return undefined;
+    await rebaseChange(context, currentItem, serverRecord);
+    return index.findItem(item.change.id);
+  });
+  if (rebasedItem) await attemptChange(context, { ...rebasedItem });
+}
+
 /** Sends a change once and stores its outcome. Rejects with the cause if it remains queued. */
 export async function attemptChange(context: SessionContext, item: QueueItem): Promise<void> {
   const { change } = item;
@@ -37,7 +57,7 @@ export async function attemptChange(context: SessionContext, item: QueueItem): P
     await sendRequest(context, item, resolution.request);
   } catch (cause) {
     const error = convertToConnectorError(cause);
-    if (error.code === 'conflict') return recordConflict(context, item, error.serverRecord ?? null);
+    if (error.code === 'conflict') return handleConflict(context, item, error.serverRecord ?? null);
     if (error.code === 'attachment_missing' && Object.keys(attachmentIds).length > 0) {
       await updateProgress(context, change, { isOutcomeUnknown: false, attachmentIds: {} });
       return attemptChange(context, item);

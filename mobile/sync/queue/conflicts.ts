@@ -73,10 +73,26 @@ async function getRecreatedValues(context: SessionContext, { change, key }: Queu
   return values;
 }
 
-/** Sends the change again, under a new id, against the version that the conflict showed. */
-async function keepLocalChange(context: SessionContext, item: QueueItem, conflict: Conflict) {
+/**
+ * Dropping or adding a column changes the version of every row. No one's edit is at stake if the
+ * row has other fields than the user saw, and holds no value that they did not see.
+ */
+export function isSchemaOnlyConflict({ op, base }: QueuedChange, { values }: FormRecord): boolean {
+  if (op !== 'update' || !base) return false;
+  const hasOtherFields = Object.keys({ ...base.values, ...values }).some(
+    (field) => Object.hasOwn(base.values, field) !== Object.hasOwn(values, field),
+  );
+  const isSeen = (field: string) => values[field] === (base.values[field] ?? null);
+  return hasOtherFields && Object.keys(values).every(isSeen);
+}
+
+/** Queues the change again, under a new id, against `serverRecord`; with null, as an insert. */
+export async function rebaseChange(
+  context: SessionContext,
+  item: QueueItem,
+  serverRecord: FormRecord | null,
+): Promise<void> {
   const { change, entry } = item;
-  const { serverRecord } = conflict;
   const replacement: QueuedChange = {
     ...change,
     requestId: createId(context.services.system),
@@ -88,7 +104,7 @@ async function keepLocalChange(context: SessionContext, item: QueueItem, conflic
   if (change.op !== 'delete') replacement.op = serverRecord ? 'update' : 'insert';
   if (replacement.op === 'insert') replacement.values = await getRecreatedValues(context, item);
   if (serverRecord && change.op === 'insert') {
-    // The link of a child under a new parent is a placeholder, and the row already has the real one.
+    // Under a new parent the link is a placeholder, and the row already has the real one.
     replacement.values = filterFields(
       change.values,
       (field) => field !== change.parent?.childField,
@@ -107,6 +123,6 @@ export async function resolveConflict(
   const item = context.queue.index.findItem(changeId);
   const conflict = item && describeConflict(context, item);
   if (!conflict) return;
-  if (choice === 'mine') await keepLocalChange(context, item, conflict);
+  if (choice === 'mine') await rebaseChange(context, item, conflict.serverRecord);
   else await removeChanges(context, findDependents(context, [changeId]));
 }

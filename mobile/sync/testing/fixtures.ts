@@ -4,7 +4,7 @@ export const ADDRESS = { host: 'office.example', port: 8443 };
 export const PHOTO_BYTES = Uint8Array.from([0xff, 0xd8, 0xff, 1, 2, 3]);
 export const PHOTO_URI = `data:image/jpeg;base64,${Buffer.from(PHOTO_BYTES).toString('base64')}`;
 
-export const partLookup = { table: 'parts', valueField: 'id', textField: 'name' };
+const partLookup = { table: 'parts', valueField: 'id', textField: 'name' };
 
 export const orderForm = createForm(
   [
