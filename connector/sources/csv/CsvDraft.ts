@@ -1,13 +1,28 @@
 import { SourceError } from '../SourceError';
-import type { FileDraft, FileRow, FileTable, ValuesByIndex } from '../files/FileDocument';
+import type {
+  FileDocument,
+  FileDraft,
+  FileRow,
+  FileTable,
+  ValuesByIndex,
+} from '../files/FileDocument';
 import { decodeRow, encodeValues } from '../files/grid/GridTable';
-import { escapeFormula, formatField } from './fieldText';
-import { convertRecord, type CsvFile } from './parseCsvFile';
+import { escapeFormula, formatField, readField } from './fieldText';
+import { joinRecords, type RecordOrText } from './joinRecords';
+import type { CsvFile } from './parseCsvFile';
 import { type CsvRecord, isQuotedField } from './scanRecords';
-import { canEncodeText, encodeText } from './textEncoding';
+import { canEncodeText } from './textEncoding';
+
+export function createCsvDocument(file: CsvFile): FileDocument {
+  return { tables: [file.table], createDraft: async () => new CsvDraft(file) };
+}
+
+function removeLineEnd(item: RecordOrText): string {
+  return (typeof item === 'string' ? item : item.text).replace(/(?:\r\n?|\n)$/, '');
+}
 
 /** Edits a CSV file field by field. All other text stays as it is. */
-export class CsvDraft implements FileDraft {
+class CsvDraft implements FileDraft {
   readonly #file: CsvFile;
   /** The header and the records, in order. New records follow the last of these. */
   readonly #tableRecords: CsvRecord[];
@@ -49,26 +64,25 @@ export class CsvDraft implements FileDraft {
     this.#editedFields.set(rowNumber, null);
   }
 
-  async serialize(): Promise<Uint8Array> {
-    const { records, text, delimiter, byteOrderMark, encoding } = this.#file;
+  async serialize() {
+    const { records, delimiter } = this.#file;
     const lastTableRecord = this.#tableRecords.at(-1);
     const defaultLineEnd = this.#tableRecords.findLast(({ lineEnd }) => lineEnd)?.lineEnd ?? '\r\n';
-    const lines: { content: string; lineEnd: string }[] = [];
+    const items: RecordOrText[] = [];
     const addEditedLine = (lineNumber: number, lineEnd: string) => {
       const content = this.#editedFields.get(lineNumber)?.join(delimiter);
-      if (content !== undefined) lines.push({ content, lineEnd });
+      if (content !== undefined) items.push(content + lineEnd);
     };
     for (const record of records) {
       const lineEnd = record.lineEnd || defaultLineEnd;
       if (this.#editedFields.has(record.lineNumber)) addEditedLine(record.lineNumber, lineEnd);
-      else lines.push({ content: text.slice(record.startOffset, record.endOffset), lineEnd });
+      else items.push(record.lineEnd ? record : record.text + lineEnd);
       if (record !== lastTableRecord) continue;
       for (const lineNumber of this.#insertedLineNumbers) addEditedLine(lineNumber, defaultLineEnd);
     }
-    const lastLine = lines.at(-1);
-    if (lastLine && records.at(-1)?.lineEnd === '') lastLine.lineEnd = '';
-    const fileText = lines.map(({ content, lineEnd }) => content + lineEnd).join('');
-    return encodeText(byteOrderMark + fileText, encoding);
+    if (records.at(-1)?.lineEnd === '') items.push(removeLineEnd(items.pop() ?? ''));
+    const { bytes, file } = await joinRecords(this.#file, items);
+    return { bytes, document: createCsvDocument(file) };
   }
 
   #writeFields(lineNumber: number, previousFields: string[], values: ValuesByIndex): FileRow {
@@ -86,7 +100,7 @@ export class CsvDraft implements FileDraft {
       rawFields[position] = this.#formatField(safeText, position, rawFields[position]);
     }
     this.#editedFields.set(lineNumber, rawFields);
-    return decodeRow(convertRecord({ lineNumber, rawFields }), columns);
+    return decodeRow({ rowNumber: lineNumber, cells: rawFields.map(readField) }, columns);
   }
 
   /** Follows the quoting of the field that it replaces, or else that of its column. */

@@ -2,7 +2,7 @@ import { parse } from 'node:path';
 
 import type { Source, SourceOptions } from '../Source';
 import { openFileSource } from '../files/openFileSource';
-import { CsvDraft } from './CsvDraft';
+import { createCsvDocument } from './CsvDraft';
 import { parseCsvFile } from './parseCsvFile';
 
 const MAX_CSV_BYTES = 100 * 2 ** 20;
@@ -12,8 +12,9 @@ export function openCsvSource(path: string, options: SourceOptions = {}): Promis
   return openFileSource(path, {
     maxFileBytes: MAX_CSV_BYTES,
     async parseDocument(bytes, [previousSchema]) {
-      const file = await parseCsvFile(bytes, parse(path).name, options, previousSchema);
-      return { tables: [file.table], createDraft: async () => new CsvDraft(file) };
+      return createCsvDocument(
+        await parseCsvFile(bytes, parse(path).name, options, previousSchema),
+      );
     },
   });
 }

@@ -9,20 +9,26 @@ import { DELIMITER_LINE_PATTERN, findDelimiter } from './findDelimiter';
 import { type CsvRecord, scanRecords } from './scanRecords';
 import { BYTE_ORDER_MARK, decodeText, DEFAULT_ENCODING } from './textEncoding';
 
-export interface CsvFile extends GridTable {
-  encoding: string;
-  byteOrderMark: string;
-  /** Without the byte order mark. */
-  text: string;
-  delimiter: string;
-  records: CsvRecord[];
+export interface ParsedRecord extends CsvRecord {
+  row: GridRow;
 }
 
-export function convertRecord({
-  lineNumber,
-  rawFields,
-}: Pick<CsvRecord, 'lineNumber' | 'rawFields'>): GridRow {
-  return { rowNumber: lineNumber, cells: rawFields.map(readField) };
+/** A file that is split into records, and not yet read as a table. */
+interface CsvContent {
+  tableName: string;
+  options: SourceOptions;
+  encoding: string;
+  byteOrderMark: string;
+  delimiter: string;
+  records: ParsedRecord[];
+}
+
+export interface CsvFile extends CsvContent, GridTable {}
+
+export function parseRecord(record: CsvRecord): ParsedRecord {
+  const { lineNumber, rawFields, text, lineEndCount, lineEnd } = record;
+  const row = { rowNumber: lineNumber, cells: rawFields.map(readField) };
+  return { lineNumber, rawFields, text, lineEndCount, lineEnd, row };
 }
 
 function createGrid(name: string, rows: GridRow[], delimiter: string): Grid {
@@ -84,10 +90,19 @@ export async function parseCsvFile(
     const received = JSON.stringify(delimiter);
     throw new FileContentError(`--delimiter must be one character, received ${received}`);
   }
-  const records = await mapYielding(scanRecords(text, delimiter), (record) => record);
-  const tableRecords = DELIMITER_LINE_PATTERN.test(text) ? records.slice(1) : records;
-  const grid = createGrid(tableName, await mapYielding(tableRecords, convertRecord), delimiter);
-  const context = { grid, options, previousSchema };
+  const records = await mapYielding(scanRecords(text, delimiter), parseRecord);
+  const content = { tableName, options, encoding, byteOrderMark, delimiter, records };
+  return readCsvTable(content, previousSchema);
+}
+
+export async function readCsvTable(
+  content: CsvContent,
+  previousSchema: TableSchema | undefined,
+): Promise<CsvFile> {
+  const { tableName, options, encoding, delimiter, records } = content;
+  const hasDelimiterLine = DELIMITER_LINE_PATTERN.test(records[0]?.text ?? '');
+  const rows = records.slice(Number(hasDelimiterLine)).map((record) => record.row);
+  const context = { grid: createGrid(tableName, rows, delimiter), options, previousSchema };
   const layout = inferLayout(context);
   if (!layout) {
     throw new FileContentError(
@@ -98,6 +113,5 @@ export async function parseCsvFile(
     throw new FileContentError(`its header is not ${encoding} text. Run init with --encoding`);
   }
   checkFieldCounts(records, layout);
-  const gridTable = await readGridTable(context, layout);
-  return { ...gridTable, encoding, byteOrderMark, text, delimiter, records };
+  return { ...content, ...(await readGridTable(context, layout)) };
 }

@@ -6,9 +6,9 @@ export interface CsvRecord {
   lineNumber: number;
   /** As written, with any quotes and surrounding spaces. */
   rawFields: string[];
-  startOffset: number;
-  /** The offset of its line end. */
-  endOffset: number;
+  /** With its line end. */
+  text: string;
+  lineEndCount: number;
   /** Empty if the file ends without one. */
   lineEnd: string;
 }
@@ -66,10 +66,11 @@ export function* scanRecords(text: string, delimiter: string): Generator<CsvReco
       offset = findFieldEnd(text, fieldStart, delimiter, lineNumber);
       rawFields.push(text.slice(fieldStart, offset));
     } while (text[offset] === delimiter);
-    const endOffset = offset;
     const lineEnd = text.startsWith('\r\n', offset) ? '\r\n' : (text[offset] ?? '');
     offset += lineEnd.length;
-    nextLineNumber += text.slice(startOffset, offset).match(LINE_END_PATTERN)?.length ?? 0;
-    yield { lineNumber, rawFields, startOffset, endOffset, lineEnd };
+    const recordText = text.slice(startOffset, offset);
+    const lineEndCount = recordText.match(LINE_END_PATTERN)?.length ?? 0;
+    nextLineNumber += lineEndCount;
+    yield { lineNumber, rawFields, text: recordText, lineEndCount, lineEnd };
   }
 }

@@ -13,7 +13,7 @@ export interface FileRow {
   blobs?: Map<number, Uint8Array>;
 }
 
-/** Immutable: indexes are cached by the identity of this object. */
+/** Immutable: indexes are cached by the identity of `rows`. */
 export interface FileTable {
   schema: TableSchema;
   rows: FileRow[];
@@ -29,7 +29,8 @@ export interface FileDraft {
   insertRow(table: FileTable, values: ValuesByIndex): Promise<FileRow>;
   updateRow(table: FileTable, row: FileRow, values: ValuesByIndex): Promise<FileRow>;
   deleteRow(table: FileTable, row: FileRow): Promise<void>;
-  serialize(): Promise<Uint8Array>;
+  /** The new file, and what `parseDocument` would return for it. Parses only the changed parts. */
+  serialize(): Promise<{ bytes: Buffer; document: FileDocument }>;
 }
 
 /** The parsed content of a file at one moment. */

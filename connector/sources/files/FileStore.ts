@@ -49,17 +49,12 @@ export class FileStore {
     return this.#queuedLoad;
   }
 
-  async parseDocument(bytes: Buffer): Promise<FileDocument> {
+  /** Writes `bytes`, which parse to `document`, unless the file has changed since `base`. */
+  async replaceContent(base: FileSnapshot, bytes: Buffer, document: FileDocument): Promise<void> {
     const { maxFileBytes } = this.#format;
     if (bytes.length > maxFileBytes) {
       throw new FileContentError(`the size limit is ${formatMebibytes(maxFileBytes)}`);
     }
-    const previousSchemas = this.#snapshot?.document.tables.map((table) => table.schema) ?? [];
-    return this.#format.parseDocument(bytes, previousSchemas);
-  }
-
-  /** Writes `bytes`, which parse to `document`, unless the file has changed since `base`. */
-  async replaceContent(base: FileSnapshot, bytes: Buffer, document: FileDocument): Promise<void> {
     const digest = await computeFileDigest(bytes);
     await this.#runExclusively(async () => {
       await replaceFile(this.path, bytes, async () => {
@@ -92,8 +87,9 @@ export class FileStore {
 
   async #parseContent(content: FileContent): Promise<FileDocument> {
     const settleDelay = setTimeout(content.isSignatureReliable ? 0 : SETTLE_DELAY_MS);
+    const previousSchemas = this.#snapshot?.document.tables.map((table) => table.schema) ?? [];
     try {
-      const document = await this.parseDocument(content.bytes);
+      const document = await this.#format.parseDocument(content.bytes, previousSchemas);
       await settleDelay;
       await assertSignature(this.path, content.signature);
       return document;

@@ -12,7 +12,7 @@ import type {
 import { SourceError } from '../SourceError';
 import type { FileDocument, FileDraft, FileRow, FileTable, ValuesByIndex } from './FileDocument';
 import { getNextSequenceValue } from './inferPrimaryKey';
-import { findRow, queryRows } from './queryRows';
+import { createRowConverter, findRow, queryRows } from './queryRows';
 import { getRowIndex } from './RowIndex';
 import { getColumn, getColumns, getTable, type IndexedColumn } from './tableSchema';
 
@@ -143,10 +143,7 @@ export class FileTransaction implements SourceTransaction {
   }
 
   async #readStagedRow(selection: RowSelection, row: FileRow): Promise<SourceRow> {
-    const table = getTable(this.#tables, selection.table);
-    const key = (await getRowIndex(table, selection.keyColumns)).getKey(row);
-    const [sourceRow] = await this.lockRows(selection, { key, limit: 1 });
-    if (!sourceRow) throw new SourceError('source_refused', 'The written row has no key');
-    return sourceRow;
+    const convertRow = await createRowConverter(this.#tables, selection);
+    return convertRow(row);
   }
 }

@@ -45,7 +45,12 @@ function compareKeys(left: KeyPart[], right: KeyPart[]): number {
 }
 
 function formatKey(parts: KeyPart[]): string {
-  return JSON.stringify(parts.map((part) => part.text));
+  const texts = parts.map((part) => part.text);
+  return texts.length === 1 ? texts.join() : JSON.stringify(texts);
+}
+
+export function getRowKey(row: FileRow, keyColumns: IndexedColumn[]): RowKey {
+  return keyColumns.map(({ index }) => String(row.values[index] ?? ''));
 }
 
 /** The rows of a table, grouped by the values of some columns. */
@@ -66,10 +71,6 @@ export class RowIndex {
     const index = new RowIndex(table, columnNames);
     await forEachYielding(table.rows, (row) => index.#addRow(row));
     return index;
-  }
-
-  getKey(row: FileRow): RowKey {
-    return this.#columns.map(({ index }) => String(row.values[index] ?? ''));
   }
 
   findRows(key: RowKey): FileRow[] {
@@ -120,7 +121,7 @@ export class RowIndex {
   }
 
   #addRow(row: FileRow): void {
-    const key = this.getKey(row);
+    const key = getRowKey(row, this.#columns);
     if (key.some(isEmptyValue)) {
       this.#rowsWithEmptyKey.push(row);
       return;
@@ -156,11 +157,11 @@ export class RowIndex {
   }
 }
 
-const indexesByTable = new WeakMap<FileTable, Map<string, Promise<RowIndex>>>();
+const indexesByRows = new WeakMap<FileRow[], Map<string, Promise<RowIndex>>>();
 
 export function getRowIndex(table: FileTable, columnNames: string[]): Promise<RowIndex> {
-  const indexes = indexesByTable.get(table) ?? new Map<string, Promise<RowIndex>>();
-  indexesByTable.set(table, indexes);
+  const indexes = indexesByRows.get(table.rows) ?? new Map<string, Promise<RowIndex>>();
+  indexesByRows.set(table.rows, indexes);
   const cacheKey = JSON.stringify(columnNames);
   const index = indexes.get(cacheKey) ?? RowIndex.build(table, columnNames);
   indexes.set(cacheKey, index);

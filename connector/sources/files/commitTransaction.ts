@@ -25,7 +25,8 @@ async function assertReadsBack(stagedTable: FileTable, document: FileDocument): 
   }
   const stagedRows = stagedTable.rows.toSorted((left, right) => left.rowNumber - right.rowNumber);
   await forEachYielding(stagedRows.entries(), ([index, stagedRow]) => {
-    if (hasSameValues(stagedRow, table.rows[index])) return;
+    const row = table.rows[index];
+    if (row === stagedRow || hasSameValues(stagedRow, row)) return;
     throw new FileContentError(
       `${table.rowNoun} ${stagedRow.rowNumber} of table "${name}" would not read back as the same record`,
     );
@@ -40,9 +41,8 @@ export async function commitTransaction(
   const changes = transaction.getStagedChanges();
   if (!changes) return;
   await assertFileIsWritable(store.path);
-  const bytes = Buffer.from(await changes.draft.serialize());
   try {
-    const document = await store.parseDocument(bytes);
+    const { bytes, document } = await changes.draft.serialize();
     for (const table of changes.changedTables) await assertReadsBack(table, document);
     await store.replaceContent(base, bytes, document);
   } catch (error) {

@@ -8,6 +8,7 @@ import type { FileFormat } from './FileDocument';
 import { convertFileError } from './fileErrors';
 import { FileStore } from './FileStore';
 import { FileTransaction } from './FileTransaction';
+import { listNumberedViews } from './numberedViews';
 import { findRow, queryRows } from './queryRows';
 import { getRowIndex } from './RowIndex';
 import { getColumn, getColumns, getTable } from './tableSchema';
@@ -34,7 +35,10 @@ export async function openFileSource(path: string, format: FileFormat): Promise<
   }
 
   return {
-    listTables: async () => (await loadTables()).map((table) => table.schema),
+    async listTables() {
+      const tables = await loadTables();
+      return [...tables, ...(await listNumberedViews(tables))].map((table) => table.schema);
+    },
     describeKeyProblem,
     isUniqueKey: async (table, columns) => !(await describeKeyProblem(table, columns)),
     readRows: async (selection, query, signal) =>

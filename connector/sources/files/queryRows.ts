@@ -5,7 +5,7 @@ import { SourceError } from '../SourceError';
 import { computeDigest } from '../sql/computeDigest';
 import type { FileRow, FileTable } from './FileDocument';
 import { forEachYielding, mapYielding } from './forEachYielding';
-import { getRowIndex } from './RowIndex';
+import { getRowIndex, getRowKey } from './RowIndex';
 import { getColumn, getColumns, getTable } from './tableSchema';
 
 type TextReader = (row: FileRow) => string | undefined;
@@ -82,6 +82,31 @@ function createSearchPredicate(
     readers.some((read) => foldSearchText(read(row) ?? '').includes(searchText));
 }
 
+async function createLookupReaders(tables: FileTable[], selection: RowSelection) {
+  const table = getTable(tables, selection.table);
+  return new Map(
+    await Promise.all(selection.lookups.map((lookup) => createLookupReader(tables, table, lookup))),
+  );
+}
+
+export async function createRowConverter(tables: FileTable[], selection: RowSelection) {
+  const table = getTable(tables, selection.table);
+  const columns = getColumns(table, selection.columns);
+  const keyColumns = getColumns(table, selection.keyColumns);
+  const lookupReaders = await createLookupReaders(tables, selection);
+  return (row: FileRow): SourceRow => ({
+    key: getRowKey(row, keyColumns),
+    values: Object.fromEntries(columns.map(({ name, index }) => [name, row.values[index] ?? null])),
+    lookupTexts: Object.fromEntries(
+      [...lookupReaders].flatMap(([name, readText]) => {
+        const text = readText(row);
+        return text === undefined ? [] : [[name, text] as const];
+      }),
+    ),
+    rowVersion: computeRowVersion(table, row),
+  });
+}
+
 export async function queryRows(
   tables: FileTable[],
   selection: RowSelection,
@@ -89,11 +114,8 @@ export async function queryRows(
   signal?: AbortSignal,
 ): Promise<SourceRow[]> {
   const table = getTable(tables, selection.table);
-  const columns = getColumns(table, selection.columns);
-  const keyIndex = await getRowIndex(table, selection.keyColumns);
-  const lookupReaders = new Map(
-    await Promise.all(selection.lookups.map((lookup) => createLookupReader(tables, table, lookup))),
-  );
+  const convertRow = await createRowConverter(tables, selection);
+  const lookupReaders = await createLookupReaders(tables, selection);
   const matchesFilter = await createFilterPredicate(table, query.filter);
   const matchesSearch = createSearchPredicate(table, query.search, lookupReaders);
 
@@ -106,16 +128,5 @@ export async function queryRows(
     },
     signal,
   );
-
-  return mapYielding(rows, (row) => ({
-    key: keyIndex.getKey(row),
-    values: Object.fromEntries(columns.map(({ name, index }) => [name, row.values[index] ?? null])),
-    lookupTexts: Object.fromEntries(
-      [...lookupReaders].flatMap(([name, readText]) => {
-        const text = readText(row);
-        return text === undefined ? [] : [[name, text] as const];
-      }),
-    ),
-    rowVersion: computeRowVersion(table, row),
-  }));
+  return mapYielding(rows, convertRow);
 }

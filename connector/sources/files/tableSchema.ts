@@ -1,13 +1,14 @@
 import type { ColumnSchema } from '../Source';
 import { SourceError } from '../SourceError';
 import type { FileTable } from './FileDocument';
+import { findNumberedView } from './numberedViews';
 
 export interface IndexedColumn extends ColumnSchema {
   index: number;
 }
 
 export function getTable(tables: FileTable[], name: string): FileTable {
-  const table = tables.find(({ schema }) => schema.name === name);
+  const table = tables.find(({ schema }) => schema.name === name) ?? findNumberedView(tables, name);
   if (!table) throw new SourceError('unknown_field', `The file has no table "${name}"`);
   return table;
 }

@@ -1,5 +1,4 @@
-import { FileContentError } from '../files/fileErrors';
-import { forEachYielding } from '../files/forEachYielding';
+import { getBlockIndex } from '../files/grid/rowBlocks';
 import {
   type CellAddress,
   type CellRange,
@@ -9,16 +8,15 @@ import {
   parseColumnPosition,
   parseRange,
 } from './cellRange';
+import { listInOrder, type RowChunk, type SheetChunks, splitRowChunk } from './sheetChunks';
 import {
   createElementPattern,
   getAttribute,
-  getPrefix,
   getStartTag,
   removeAttribute,
   setAttribute,
 } from './xmlText';
 
-const ROW_PATTERN = createElementPattern('row');
 const CELL_PATTERN = createElementPattern('c');
 
 /** Moves the end of the `ref` of every `localName` element in `xml` out to `address`. */
@@ -37,34 +35,37 @@ export function extendReferences(
   });
 }
 
-/** The text of a worksheet part, split into rows so that single cells can be replaced. */
+function joinRows(rows: Map<number, string>): RowChunk {
+  const firstRowNumber = Math.min(...rows.keys());
+  const [firstRowXml = '', ...otherRows] = listInOrder(rows);
+  const xml = setAttribute(firstRowXml, 'r', `${firstRowNumber}`) + otherRows.join('');
+  return { firstRowNumber, bytes: Buffer.from(xml) };
+}
+
+/** Replaces single cells in the text of a worksheet part. */
 export class SheetXml {
-  /** The namespace prefix that the sheet's elements have. */
   readonly prefix: string;
-  readonly #rows = new Map<number, string>();
+  readonly #rowChunks: Map<number, RowChunk>;
+  /** The text of each row, for the chunks that have been read. */
+  readonly #rowsByBlockIndex = new Map<number, Map<number, string>>();
+  readonly #editedRowNumbers = new Set<number>();
   #head: string;
   #tail: string;
 
-  private constructor(xml: string, sheetData: RegExpExecArray) {
-    this.prefix = getPrefix(sheetData[0]);
-    this.#head = xml.slice(0, sheetData.index) + getStartTag(sheetData[0]);
-    this.#tail = `</${this.prefix}sheetData>${xml.slice(sheetData.index + sheetData[0].length)}`;
-  }
-
-  static async split(xml: string): Promise<SheetXml> {
-    const sheetData = createElementPattern('sheetData').exec(xml);
-    if (!sheetData) throw new FileContentError('a sheet has no sheetData element');
-    const sheetXml = new SheetXml(xml, sheetData);
-    let rowNumber = 0;
-    await forEachYielding(sheetData[0].matchAll(ROW_PATTERN), ([rowXml]) => {
-      rowNumber = Number(getAttribute(rowXml, 'r') ?? rowNumber + 1);
-      sheetXml.#rows.set(rowNumber, rowXml);
-    });
-    return sheetXml;
+  constructor({ prefix, head, rowChunks, tail }: SheetChunks) {
+    this.prefix = prefix;
+    this.#head = head;
+    this.#rowChunks = rowChunks;
+    this.#tail = tail;
   }
 
   getRow(rowNumber: number): string {
-    return setAttribute(this.#rows.get(rowNumber) ?? `<${this.prefix}row/>`, 'r', `${rowNumber}`);
+    const rowXml = this.#getRows(getBlockIndex(rowNumber)).get(rowNumber);
+    return setAttribute(rowXml ?? `<${this.prefix}row/>`, 'r', `${rowNumber}`);
+  }
+
+  isRowEdited(rowNumber: number): boolean {
+    return this.#editedRowNumbers.has(rowNumber);
   }
 
   /** Replaces one `c` element. `edit` gets an empty element for a cell that has none. */
@@ -85,7 +86,9 @@ export class SheetXml {
     );
     // `spans` is an optional hint at the columns in use, which a new cell may lie outside.
     const startTag = getStartTag(cellXml ? rowXml : removeAttribute(rowXml, 'spans'));
-    this.#rows.set(rowNumber, `${startTag}${joinInOrder(cells)}</${this.prefix}row>`);
+    const editedXml = `${startTag}${listInOrder(cells).join('')}</${this.prefix}row>`;
+    this.#getRows(getBlockIndex(rowNumber)).set(rowNumber, editedXml);
+    this.#editedRowNumbers.add(rowNumber);
   }
 
   /** Makes the used range, and a filter on the row `headerRowNumber`, include a new cell. */
@@ -108,12 +111,23 @@ export class SheetXml {
       .replace(/<(?:\w+:)?hyperlinks>\s*<\/(?:\w+:)?hyperlinks>/, '');
   }
 
-  serialize(): string {
-    return this.#head + joinInOrder(this.#rows) + this.#tail;
+  /** The part with only the row chunks that were edited, and the whole part. */
+  serialize(): { changes: SheetChunks; whole: SheetChunks } {
+    const blockIndexes = new Set([...this.#editedRowNumbers].map(getBlockIndex));
+    const rowChunks = new Map(
+      [...blockIndexes].map((blockIndex) => [blockIndex, joinRows(this.#getRows(blockIndex))]),
+    );
+    const changes = { prefix: this.prefix, head: this.#head, rowChunks, tail: this.#tail };
+    const whole = { ...changes, rowChunks: new Map([...this.#rowChunks, ...rowChunks]) };
+    return { changes, whole };
   }
-}
 
-function joinInOrder(xmlByIndex: Map<number, string>): string {
-  const indexes = [...xmlByIndex.keys()].sort((left, right) => left - right);
-  return indexes.map((index) => xmlByIndex.get(index)).join('');
+  #getRows(blockIndex: number): Map<number, string> {
+    const chunk = this.#rowChunks.get(blockIndex);
+    const rows =
+      this.#rowsByBlockIndex.get(blockIndex) ??
+      (chunk ? splitRowChunk(chunk) : new Map<number, string>());
+    this.#rowsByBlockIndex.set(blockIndex, rows);
+    return rows;
+  }
 }

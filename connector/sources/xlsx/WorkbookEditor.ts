@@ -1,12 +1,15 @@
 import { forEachYielding } from '../files/forEachYielding';
-import type { CellAddress } from './cellRange';
+import { type CellAddress, containsCell } from './cellRange';
 import { removeResult, replaceContent, replaceFormula } from './cellXml';
 import { FormulaDependencies, listResultCells } from './FormulaDependencies';
-import { getFormulaText } from './parseSheet';
+import { packParts } from './packParts';
+import { getFormulaText, parseSheet, type SheetRow } from './parseSheet';
 import type { Sheet, Workbook } from './readWorkbook';
+import { rereadSheet } from './rereadSheet';
 import type { SheetRange } from './resolveReferences';
+import { listChunkBytes, type SheetChunks, splitSheetPart } from './sheetChunks';
 import { SheetXml } from './SheetXml';
-import { getPart, getRelationshipsPath, packParts, type Parts, unpackParts } from './workbookParts';
+import { getPart, getRelationshipsPath, type Parts, readRelationships } from './workbookParts';
 import { decodeXml } from './xml';
 import { createElementPattern, getAttribute, getPrefix, setAttribute } from './xmlText';
 
@@ -30,31 +33,51 @@ function removeElements(xml: string, localName: string, attribute: string, value
   );
 }
 
+/** A workbook with the text that it was read from. */
+export interface WorkbookFile {
+  workbook: Workbook;
+  parts: Parts;
+  /** By path, the worksheet parts that a save has split. They supersede those in `parts`. */
+  sheetChunks: Map<string, SheetChunks>;
+}
+
 /** Changes cells in the parts of a workbook and keeps its formulas consistent with them. */
 export class WorkbookEditor {
+  readonly workbook: Workbook;
   readonly dependencies: FormulaDependencies;
-  readonly #workbook: Workbook;
   readonly #parts: Parts;
-  readonly #editedSheets = new Map<Sheet, SheetXml>();
+  readonly #sheetChunks: Map<string, SheetChunks>;
+  readonly #openSheets = new Map<Sheet, SheetXml>();
   #hasRemovedFormula = false;
 
-  private constructor(workbook: Workbook, parts: Parts, dependencies: FormulaDependencies) {
-    this.#workbook = workbook;
-    this.#parts = parts;
+  private constructor(file: WorkbookFile, dependencies: FormulaDependencies) {
+    this.workbook = file.workbook;
     this.dependencies = dependencies;
+    this.#parts = { ...file.parts };
+    this.#sheetChunks = new Map(file.sheetChunks);
   }
 
-  static async open(workbook: Workbook, bytes: Buffer): Promise<WorkbookEditor> {
-    const parts = await unpackParts(bytes);
-    return new WorkbookEditor(workbook, parts, await FormulaDependencies.build(workbook));
+  static async open(file: WorkbookFile): Promise<WorkbookEditor> {
+    return new WorkbookEditor(file, await FormulaDependencies.build(file.workbook));
   }
 
   async getSheetXml(sheet: Sheet): Promise<SheetXml> {
     const sheetXml =
-      this.#editedSheets.get(sheet) ??
-      (await SheetXml.split(decodeXml(getPart(this.#parts, sheet.path))));
-    this.#editedSheets.set(sheet, sheetXml);
+      this.#openSheets.get(sheet) ??
+      new SheetXml(
+        this.#sheetChunks.get(sheet.path) ??
+          (await splitSheetPart(getPart(this.#parts, sheet.path))),
+      );
+    this.#openSheets.set(sheet, sheetXml);
     return sheetXml;
+  }
+
+  /** A row with the edits so far. */
+  async readRow(sheet: Sheet, rowNumber: number) {
+    const rowBytes = Buffer.from((await this.getSheetXml(sheet)).getRow(rowNumber));
+    const { rows, formulas } = await parseSheet(rowBytes, this.workbook, sheet.sharedFormulas);
+    const row: SheetRow = rows[0] ?? { rowNumber, cells: [], styleIndexes: [] };
+    return { row, formulas };
   }
 
   editPart(path: string, edit: (xml: string) => string): void {
@@ -63,25 +86,24 @@ export class WorkbookEditor {
 
   /** Removes the stored results of the formulas that depend on `cells`. */
   async invalidateDependents(changedSheet: Sheet, cells: CellAddress[]): Promise<void> {
-    const staleNodes = await this.dependencies.takeStaleFormulas(changedSheet, cells);
+    const staleNodes = await this.dependencies.findStaleFormulas(changedSheet, cells);
     for (const sheet of new Set(staleNodes.map((node) => node.sheet))) {
       const sheetXml = await this.getSheetXml(sheet);
-      const staleCells = staleNodes.flatMap((node) =>
-        node.sheet === sheet ? listResultCells(node.formula) : [],
-      );
+      const staleCells = staleNodes.flatMap(({ sheet: formulaSheet, formula }) => {
+        const mayHaveResult = formula.hasResult || sheetXml.isRowEdited(formula.rowNumber);
+        return formulaSheet === sheet && mayHaveResult ? listResultCells(formula) : [];
+      });
       await forEachYielding(staleCells, (cell) => sheetXml.editCell(cell, removeResult));
     }
   }
 
   /** Empties `cells`, which fill `range`. No other cell moves, so every reference stays right. */
-  async clearCells(range: SheetRange, cells: CellAddress[]): Promise<void> {
-    const { sheet } = range;
+  async clearCells(sheet: Sheet, range: SheetRange, cells: CellAddress[]): Promise<void> {
     const sheetXml = await this.getSheetXml(sheet);
-    const removedFormulas = this.dependencies.removeFormulas(range);
-    this.#hasRemovedFormula ||= removedFormulas.length > 0;
+    if (this.dependencies.removeFormulas(range)) this.#hasRemovedFormula = true;
     // Cells that share the text of a removed formula need it for themselves.
     await forEachYielding(sheet.formulas, (formula) => {
-      if (!formula.sharedFormula || !removedFormulas.includes(formula.sharedFormula)) return;
+      if (!formula.sharedFormula || !containsCell(range, formula.sharedFormula)) return;
       sheetXml.editCell(formula, (cellXml) => replaceFormula(cellXml, getFormulaText(formula)));
     });
     for (const cell of cells) sheetXml.editCell(cell, (cellXml) => replaceContent(cellXml));
@@ -89,24 +111,38 @@ export class WorkbookEditor {
     await this.invalidateDependents(sheet, cells);
   }
 
-  serialize(): Promise<Uint8Array> {
-    for (const [sheet, sheetXml] of this.#editedSheets) {
-      this.#parts[sheet.path] = Buffer.from(sheetXml.serialize());
-    }
+  /** The zip archive, and what reading it would return. An unchanged Sheet keeps its identity. */
+  async serialize(): Promise<{ bytes: Buffer; file: WorkbookFile }> {
     // References that a formula computes, as INDIRECT does, are not tracked.
-    if (this.#workbook.sheets.some(({ formulas }) => formulas.length > 0)) {
-      this.editPart(this.#workbook.path, requestCalculationOnLoad);
+    if (this.workbook.sheets.some(({ formulas }) => formulas.length > 0)) {
+      this.editPart(this.workbook.path, requestCalculationOnLoad);
     }
     if (this.#hasRemovedFormula) this.#removeCalculationChain();
-    return packParts(this.#parts);
+    const sheets: Sheet[] = [];
+    for (const sheet of this.workbook.sheets) sheets.push(await this.#serializeSheet(sheet));
+    const relationships = await readRelationships(this.#parts, this.workbook.path);
+    const workbook = { ...this.workbook, relationships, sheets };
+    const chunksByPath = new Map<string, Uint8Array[]>(
+      Object.entries(this.#parts).map(([path, part]) => [path, [part]]),
+    );
+    for (const [path, chunks] of this.#sheetChunks) chunksByPath.set(path, listChunkBytes(chunks));
+    const file = { workbook, parts: this.#parts, sheetChunks: this.#sheetChunks };
+    return { bytes: await packParts(chunksByPath), file };
+  }
+
+  async #serializeSheet(sheet: Sheet): Promise<Sheet> {
+    const { changes, whole } = this.#openSheets.get(sheet)?.serialize() ?? {};
+    if (!whole || !changes?.rowChunks.size) return sheet;
+    this.#sheetChunks.set(sheet.path, whole);
+    return rereadSheet(this.workbook, sheet, changes, this.#parts);
   }
 
   /** Excel reports a chain that lists a cell without a formula as damage, and rebuilds a missing one. */
   #removeCalculationChain(): void {
-    const chain = this.#workbook.relationships.find(({ type }) => type === 'calcChain');
+    const chain = this.workbook.relationships.find(({ type }) => type === 'calcChain');
     if (!chain) return;
     delete this.#parts[chain.path];
-    this.editPart(getRelationshipsPath(this.#workbook.path), (xml) =>
+    this.editPart(getRelationshipsPath(this.workbook.path), (xml) =>
       removeElements(xml, 'Relationship', 'Id', chain.id),
     );
     this.editPart('[Content_Types].xml', (xml) =>

@@ -1,6 +1,13 @@
 import { SourceError } from '../SourceError';
-import type { FileDraft, FileRow, FileTable, ValuesByIndex } from '../files/FileDocument';
+import type {
+  FileDocument,
+  FileDraft,
+  FileRow,
+  FileTable,
+  ValuesByIndex,
+} from '../files/FileDocument';
 import { decodeRow, encodeValues } from '../files/grid/GridTable';
+import { calculateRow } from './calculateRow';
 import { assertCellIsWritable, assertRowIsSeparable } from './cellGuards';
 import type { CellAddress } from './cellRange';
 import { formatCellContent } from './cellValue';
@@ -8,26 +15,27 @@ import { applyStyle, replaceContent } from './cellXml';
 import { findFreeRow } from './findFreeRow';
 import { createColumnFormula, findColumnStyleIndex } from './newRowTemplate';
 import { isDateStyle } from './numberFormats';
-import { parseSheet, type SheetRow } from './parseSheet';
+import type { SheetRow } from './parseSheet';
 import { describeCell, type SheetTable } from './readSheetTables';
-import type { Workbook } from './readWorkbook';
 import { extendReferences } from './SheetXml';
-import type { WorkbookEditor } from './WorkbookEditor';
+import type { WorkbookEditor, WorkbookFile } from './WorkbookEditor';
 
 function listCells({ columns }: SheetTable, rowNumber: number): CellAddress[] {
   return columns.map(({ position }) => ({ rowNumber, position }));
 }
 
+type DocumentReader = (file: WorkbookFile) => Promise<FileDocument>;
+
 /** Turns writes of records into edits of cells. */
 export class XlsxDraft implements FileDraft {
-  readonly #workbook: Workbook;
   readonly #sheetTables: SheetTable[];
   readonly #editor: WorkbookEditor;
+  readonly #readDocument: DocumentReader;
 
-  constructor(workbook: Workbook, sheetTables: SheetTable[], editor: WorkbookEditor) {
-    this.#workbook = workbook;
+  constructor(sheetTables: SheetTable[], editor: WorkbookEditor, readDocument: DocumentReader) {
     this.#sheetTables = sheetTables;
     this.#editor = editor;
+    this.#readDocument = readDocument;
   }
 
   async insertRow(table: FileTable, values: ValuesByIndex): Promise<FileRow> {
@@ -37,16 +45,16 @@ export class XlsxDraft implements FileDraft {
     const filledValues = new Map([...values].filter(([, value]) => value !== null));
     await this.#writeValues(sheetTable, rowNumber, filledValues);
     await this.#completeNewRow(sheetTable, await readRow(rowNumber));
-    await this.#editor.invalidateDependents(sheetTable.sheet, listCells(sheetTable, rowNumber));
-    return decodeRow(await readRow(rowNumber), sheetTable.columns);
+    const { formulas } = await this.#editor.readRow(sheetTable.sheet, rowNumber);
+    await this.#editor.dependencies.addFormulas(sheetTable.sheet, formulas);
+    return this.#recalculateRow(sheetTable, rowNumber, listCells(sheetTable, rowNumber));
   }
 
   async updateRow(table: FileTable, { rowNumber }: FileRow, values: ValuesByIndex) {
     const sheetTable = this.#getSheetTable(table);
     await this.#writeValues(sheetTable, rowNumber, values);
     const cells = listCells(sheetTable, rowNumber).filter((_, index) => values.has(index));
-    await this.#editor.invalidateDependents(sheetTable.sheet, cells);
-    return decodeRow(await this.#readRow(sheetTable, rowNumber), sheetTable.columns);
+    return this.#recalculateRow(sheetTable, rowNumber, cells);
   }
 
   async deleteRow(table: FileTable, { rowNumber }: FileRow): Promise<void> {
@@ -55,17 +63,18 @@ export class XlsxDraft implements FileDraft {
     const cells = listCells(sheetTable, rowNumber);
     assertRowIsSeparable(sheetTable, cells);
     const [left, right] = [cells[0]?.position ?? 0, cells.at(-1)?.position ?? 0];
-    const range = { sheet, top: rowNumber, bottom: rowNumber, left, right };
+    const range = { sheetName: sheet.name, top: rowNumber, bottom: rowNumber, left, right };
     const reader = this.#editor.dependencies.findDirectReader(range);
     if (reader) {
       const cellName = describeCell(reader.sheet, reader.formula);
       throw new SourceError('still_referenced', `The formula in ${cellName} refers to this row`);
     }
-    await this.#editor.clearCells(range, cells);
+    await this.#editor.clearCells(sheet, range, cells);
   }
 
-  serialize(): Promise<Uint8Array> {
-    return this.#editor.serialize();
+  async serialize() {
+    const { bytes, file } = await this.#editor.serialize();
+    return { bytes, document: await this.#readDocument(file) };
   }
 
   #getSheetTable({ schema }: FileTable): SheetTable {
@@ -75,9 +84,13 @@ export class XlsxDraft implements FileDraft {
   }
 
   async #readRow({ sheet }: SheetTable, rowNumber: number): Promise<SheetRow> {
-    const rowXml = (await this.#editor.getSheetXml(sheet)).getRow(rowNumber);
-    const { rows } = await parseSheet(Buffer.from(rowXml), this.#workbook);
-    return rows[0] ?? { rowNumber, cells: [], styleIndexes: [] };
+    return (await this.#editor.readRow(sheet, rowNumber)).row;
+  }
+
+  async #recalculateRow(sheetTable: SheetTable, rowNumber: number, changedCells: CellAddress[]) {
+    await this.#editor.invalidateDependents(sheetTable.sheet, changedCells);
+    await calculateRow(this.#editor, sheetTable.sheet, rowNumber);
+    return decodeRow(await this.#readRow(sheetTable, rowNumber), sheetTable.columns);
   }
 
   async #writeValues(sheetTable: SheetTable, rowNumber: number, values: ValuesByIndex) {
@@ -85,7 +98,7 @@ export class XlsxDraft implements FileDraft {
     const cells = encodeValues(values, sheetTable.columns);
     for (const [position, cell] of cells) assertCellIsWritable(sheetTable, row, position, cell);
     const sheetXml = await this.#editor.getSheetXml(sheetTable.sheet);
-    const { numberStyles, isDate1904 } = this.#workbook;
+    const { numberStyles, isDate1904 } = this.#editor.workbook;
     for (const [position, cell] of cells) {
       sheetXml.editCell({ rowNumber, position }, (cellXml) => {
         if (cell === null) return replaceContent(cellXml);

@@ -35,6 +35,12 @@ export function removeResult(cellXml: string): string {
   return removeAttribute(cellXml, 't').replace(VALUE_PATTERN, '');
 }
 
+export function addResult(cellXml: string, result: number): string {
+  const prefix = getPrefix(cellXml);
+  const valueXml = `<${prefix}v>${result}</${prefix}v>`;
+  return removeResult(cellXml).replace(FORMULA_PATTERN, (formulaXml) => formulaXml + valueXml);
+}
+
 export function applyStyle(cellXml: string, styleIndex: number): string {
   if (styleIndex === 0) return removeAttribute(cellXml, 's');
   return setAttribute(cellXml, 's', String(styleIndex));

@@ -41,6 +41,13 @@ export function findReferences(formula: string): FormulaReference[] {
   );
 }
 
+/** Replaces each range and each selection from a table. Defined names stay. */
+export function replaceReferences(formula: string, replace: (text: string) => string): string {
+  return formula.replace(TOKEN_PATTERN, (token, _sheet, range, _name, selector) =>
+    range || selector ? replace(token) : token,
+  );
+}
+
 /** Whether `formula` is one aggregate over cells above it in its own column. */
 export function isColumnAggregate(formula: string, rowNumber: number, position: number): boolean {
   if (!AGGREGATE_PATTERN.test(formula)) return false;

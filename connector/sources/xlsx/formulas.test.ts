@@ -38,12 +38,12 @@ describe('formula cells', () => {
     expect(await source.describeKeyProblem('items', ['Double'])).toContain('holds formulas');
   });
 
-  it('read as empty after an edit of their input, and only then', async () => {
+  it('are recalculated in the edited row', async () => {
     const items = await openWorkbook([{ rows: ROWS }]);
     await items.updateRow(['2'], { Qty: '7' });
     expect(await (await items.reopen()).readValues()).toEqual([
       ['1', '5', '10'],
-      ['2', '7', null],
+      ['2', '7', '14'],
     ]);
   });
 
@@ -85,7 +85,7 @@ describe('formula cells', () => {
   it('are filled down to a new record', async () => {
     const items = await openWorkbook([{ rows: ROWS }]);
     await items.insertRow({ Qty: '7' });
-    expect(items.readCellXml('C4')).toBe('<c r="C4"><f>B4*2</f></c>');
+    expect(items.readCellXml('C4')).toBe('<c r="C4"><f>B4*2</f><v>14</v></c>');
   });
 
   it('are kept where they were filled down in advance', async () => {
@@ -93,7 +93,7 @@ describe('formula cells', () => {
       { rows: [...ROWS, [null, null, createFormulaCell('B4*3', 0)]] },
     ]);
     await items.insertRow({ Qty: '7' });
-    expect(items.readCellXml('C4')).toMatch(/><f>B4\*3<\/f><\/c>$/);
+    expect(items.readCellXml('C4')).toMatch(/><f>B4\*3<\/f><v>21<\/v><\/c>$/);
   });
 
   it('get their own text when the record with the shared text is deleted', async () => {

@@ -1,25 +1,19 @@
-import { isFilledCell } from '../files/grid/Grid';
+import { type GridRow, isFilledCell } from '../files/grid/Grid';
 import { type CellAddress, formatAddress } from './cellRange';
 import { formatFormula } from './cellXml';
 import { shiftFormula } from './formulaText';
 import { getFormulaText, getStyleIndex } from './parseSheet';
 import type { SheetTable } from './readSheetTables';
 
-function getRecordRowNumbers({ table }: SheetTable): Set<number> {
-  return new Set(table.rows.map((row) => row.rowNumber));
-}
-
 /** The style of the last record that has a value in the column, preferring one that is not text. */
 export function findColumnStyleIndex(sheetTable: SheetTable, position: number): number {
-  const { sheet, firstDataRowNumber } = sheetTable;
-  const rowNumbers = getRecordRowNumbers(sheetTable);
-  const filledRows = sheet.rows.filter(
-    ({ rowNumber, cells }) => rowNumbers.has(rowNumber) && isFilledCell(cells[position]),
-  );
-  const row =
-    filledRows.findLast(({ cells }) => typeof cells[position] !== 'string') ??
-    filledRows.at(-1) ??
-    sheet.rows.find(({ rowNumber }) => rowNumber === firstDataRowNumber);
+  const { sheet, recordRows, firstDataRowNumber } = sheetTable;
+  const isFilled = ({ cells }: GridRow) => isFilledCell(cells[position]);
+  const templateRow =
+    recordRows.findLast((row) => typeof row.cells[position] !== 'string' && isFilled(row)) ??
+    recordRows.findLast(isFilled);
+  const templateRowNumber = templateRow?.rowNumber ?? firstDataRowNumber;
+  const row = sheet.rows.findLast(({ rowNumber }) => rowNumber === templateRowNumber);
   return getStyleIndex(sheet, row, position);
 }
 
@@ -30,11 +24,16 @@ export function createColumnFormula(
   address: CellAddress,
   prefix: string,
 ): string | undefined {
-  const { sheet, table, tableObject, firstDataRowNumber } = sheetTable;
-  const rowNumbers = getRecordRowNumbers(sheetTable);
-  const formula = sheet.formulas.findLast(
-    ({ rowNumber, position }) => position === address.position && rowNumbers.has(rowNumber),
+  const { sheet, table, tableObject, recordRows, firstDataRowNumber } = sheetTable;
+  const templateRow = recordRows.findLast((row) =>
+    row.formulaPositions?.includes(address.position),
   );
+  const formula =
+    templateRow &&
+    sheet.formulas.findLast(
+      ({ rowNumber, position }) =>
+        position === address.position && rowNumber === templateRow.rowNumber,
+    );
   if (formula && table.schema.columns[columnIndex]?.isGenerated) {
     const arrayAddress = formula.arrayRange && formatAddress(address);
     return formatFormula(getFormulaText(formula, address), prefix, arrayAddress);

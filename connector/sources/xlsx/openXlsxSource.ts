@@ -4,29 +4,37 @@ import { FileContentError } from '../files/fileErrors';
 import { openFileSource } from '../files/openFileSource';
 import { readSheetTables, type SheetTable } from './readSheetTables';
 import { readWorkbook } from './readWorkbook';
-import { WorkbookEditor } from './WorkbookEditor';
+import { WorkbookEditor, type WorkbookFile } from './WorkbookEditor';
 import { MAX_UNPACKED_BYTES, unpackParts } from './workbookParts';
 import { XlsxDraft } from './XlsxDraft';
 
-async function parseXlsxDocument(
-  bytes: Buffer,
+/** `previousTables` are reused for the sheets that a save left as they were. */
+async function readDocument(
+  file: WorkbookFile,
   options: SourceOptions,
   previousSchemas: TableSchema[],
+  previousTables: SheetTable[] = [],
 ): Promise<FileDocument> {
-  const workbook = await readWorkbook(await unpackParts(bytes));
+  const { workbook } = file;
   const sheetTables: SheetTable[] = [];
   for (const sheet of workbook.sheets) {
-    sheetTables.push(...(await readSheetTables(workbook, sheet, options, previousSchemas)));
+    const keptTables = previousTables.filter((sheetTable) => sheetTable.sheet === sheet);
+    if (keptTables.length > 0) sheetTables.push(...keptTables);
+    else sheetTables.push(...(await readSheetTables(workbook, sheet, options, previousSchemas)));
   }
   if (sheetTables.length === 0) {
     throw new FileContentError(
       'no sheet has a row of column names. Add one, or run init with --header-row',
     );
   }
+  const tables = sheetTables.map(({ table }) => table);
+  const schemas = tables.map(({ schema }) => schema);
+  const readSavedDocument = (savedFile: WorkbookFile) =>
+    readDocument(savedFile, options, schemas, sheetTables);
   return {
-    tables: sheetTables.map(({ table }) => table),
+    tables,
     createDraft: async () =>
-      new XlsxDraft(workbook, sheetTables, await WorkbookEditor.open(workbook, bytes)),
+      new XlsxDraft(sheetTables, await WorkbookEditor.open(file), readSavedDocument),
   };
 }
 
@@ -34,6 +42,10 @@ async function parseXlsxDocument(
 export function openXlsxSource(path: string, options: SourceOptions = {}): Promise<Source> {
   return openFileSource(path, {
     maxFileBytes: MAX_UNPACKED_BYTES,
-    parseDocument: (bytes, previousSchemas) => parseXlsxDocument(bytes, options, previousSchemas),
+    async parseDocument(bytes, previousSchemas) {
+      const parts = await unpackParts(bytes);
+      const file = { workbook: await readWorkbook(parts), parts, sheetChunks: new Map() };
+      return readDocument(file, options, previousSchemas);
+    },
   });
 }

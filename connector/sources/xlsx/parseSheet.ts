@@ -15,11 +15,14 @@ export interface Formula extends CellAddress {
   sharedFormula?: Formula;
   /** The cells that an array formula fills. */
   arrayRange?: CellRange;
+  hasResult: boolean;
 }
 
 export interface SheetContent {
   rows: SheetRow[];
   formulas: Formula[];
+  /** The formulas that hold a shared text, by their `si` attribute. */
+  sharedFormulas: Map<string | undefined, Formula>;
   mergedRanges: CellRange[];
   arrayRanges: CellRange[];
   columnStyles: { left: number; right: number; styleIndex: number }[];
@@ -37,13 +40,14 @@ class SheetHandler implements XmlHandler {
   readonly content: SheetContent = {
     rows: [],
     formulas: [],
+    sharedFormulas: new Map(),
     mergedRanges: [],
     arrayRanges: [],
     columnStyles: [],
     isProtected: false,
   };
   readonly #context: CellContext;
-  readonly #sharedFormulas = new Map<string | undefined, Formula>();
+  #formula: Formula | undefined;
   #row: SheetRow = { rowNumber: 0, cells: [], styleIndexes: [] };
   #position = -1;
   /** Undefined outside a cell. */
@@ -61,8 +65,10 @@ class SheetHandler implements XmlHandler {
       this.#position = attributes.r ? parseColumnPosition(attributes.r) : this.#position + 1;
       this.#cellAttributes = attributes;
       this.#cellText = '';
+      this.#formula = undefined;
     } else if (this.#cellAttributes) {
       if (name === 'f') this.#formulaAttributes = attributes;
+      if (name === 'v' && this.#formula) this.#formula.hasResult = true;
       if (name === 'rPh') this.#isPhonetic = true;
     } else {
       this.#openSheetElement(name, attributes);
@@ -109,9 +115,16 @@ class SheetHandler implements XmlHandler {
   #addFormula(text: string): void {
     const { t: type, si: sharedIndex, ref } = this.#formulaAttributes;
     const row = this.#row;
-    const formula: Formula = { rowNumber: row.rowNumber, position: this.#position, text };
-    if (type === 'shared' && text) this.#sharedFormulas.set(sharedIndex, formula);
-    if (type === 'shared' && !text) formula.sharedFormula = this.#sharedFormulas.get(sharedIndex);
+    const { sharedFormulas } = this.content;
+    const formula: Formula = {
+      rowNumber: row.rowNumber,
+      position: this.#position,
+      text,
+      hasResult: false,
+    };
+    this.#formula = formula;
+    if (type === 'shared' && text) sharedFormulas.set(sharedIndex, formula);
+    if (type === 'shared' && !text) formula.sharedFormula = sharedFormulas.get(sharedIndex);
     if ((type === 'array' || type === 'dataTable') && ref) {
       formula.arrayRange = parseRange(ref);
       if (ref.includes(':')) this.content.arrayRanges.push(formula.arrayRange);
@@ -122,9 +135,14 @@ class SheetHandler implements XmlHandler {
   }
 }
 
-/** Parses a worksheet part, or a single row element of one. */
-export async function parseSheet(part: Uint8Array, context: CellContext): Promise<SheetContent> {
+/** Parses a worksheet part, or some of its rows. `sharedFormulas` are those of the other rows. */
+export async function parseSheet(
+  part: Uint8Array,
+  context: CellContext,
+  sharedFormulas?: SheetContent['sharedFormulas'],
+): Promise<SheetContent> {
   const handler = new SheetHandler(context);
+  handler.content.sharedFormulas = new Map(sharedFormulas);
   await parseXml(part, handler);
   return handler.content;
 }

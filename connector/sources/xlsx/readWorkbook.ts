@@ -52,13 +52,18 @@ async function readTableObject(parts: Parts, path: string): Promise<TableObject>
   };
 }
 
-async function readSheet(parts: Parts, name: string, path: string, context: CellContext) {
+export async function readTableObjects(parts: Parts, sheetPath: string): Promise<TableObject[]> {
   const tableObjects: TableObject[] = [];
-  for (const relationship of await readRelationships(parts, path)) {
+  for (const relationship of await readRelationships(parts, sheetPath)) {
     if (relationship.type === 'table') {
       tableObjects.push(await readTableObject(parts, relationship.path));
     }
   }
+  return tableObjects;
+}
+
+async function readSheet(parts: Parts, name: string, path: string, context: CellContext) {
+  const tableObjects = await readTableObjects(parts, path);
   return { name, path, tableObjects, ...(await parseSheet(getPart(parts, path), context)) };
 }
 

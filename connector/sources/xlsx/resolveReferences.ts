@@ -6,7 +6,7 @@ import type { Sheet, TableObject, Workbook } from './readWorkbook';
 const MAX_NAME_DEPTH = 4;
 
 export interface SheetRange extends CellRange {
-  sheet: Sheet;
+  sheetName: string;
 }
 
 interface FormulaOrigin {
@@ -39,7 +39,10 @@ function resolveName(name: string, selector: string, origin: FormulaOrigin, dept
   const tableRanges = sheets.flatMap((sheet) =>
     sheet.tableObjects
       .filter((table) => isSameName(table.name, name))
-      .map((table) => ({ sheet, ...resolveSelector(table, selector, origin.rowNumber) })),
+      .map((table) => ({
+        sheetName: sheet.name,
+        ...resolveSelector(table, selector, origin.rowNumber),
+      })),
   );
   const namedRanges = definedNames
     .filter((definedName) => depth < MAX_NAME_DEPTH && isSameName(definedName.name, name))
@@ -53,6 +56,6 @@ export function resolveReferences(formula: string, origin: FormulaOrigin, depth 
     if ('name' in reference) return resolveName(reference.name, reference.selector, origin, depth);
     const { sheetName = origin.sheet.name, range } = reference;
     const sheet = origin.workbook.sheets.find(({ name }) => isSameName(name, sheetName));
-    return sheet ? { sheet, ...range } : [];
+    return sheet ? { sheetName: sheet.name, ...range } : [];
   });
 }

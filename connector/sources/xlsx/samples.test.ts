@@ -99,6 +99,13 @@ describe.skipIf(!process.env.SAMPLE_DATA_DIRECTORY)('xlsx samples (SAMPLE_DATA_D
       });
     });
 
+    it('lists all rows of chickwts through its numbered view', async () => {
+      const chicks = await openDataset('chickwts (numbered)', ['Row number']);
+      const values = await readAllValues(chicks);
+      expect(values).toHaveLength(71);
+      expect(values[0]).toEqual({ weight: '179', feed: 'horsebean', 'Row number': '2' });
+    });
+
     it('names the identical rows that leave chickwts without a key', async () => {
       const chicks = await openDataset('chickwts', ['weight', 'feed']);
       expect((await chicks.readRow('179', 'horsebean')).values).toEqual({

@@ -1,14 +1,7 @@
 import { posix } from 'node:path';
 import { promisify } from 'node:util';
 
-import {
-  type AsyncZipOptions,
-  type AsyncZippable,
-  unzip,
-  type Unzipped,
-  unzipSync,
-  zip,
-} from 'fflate';
+import { unzip, type Unzipped, unzipSync } from 'fflate';
 
 import { getErrorMessage } from '../../state/errors';
 import { FileContentError, formatMebibytes } from '../files/fileErrors';
@@ -40,6 +33,14 @@ function measureUnpackedBytes(bytes: Uint8Array): number {
   return byteCount;
 }
 
+export function assertUnpackedSize(byteCount: number): void {
+  if (byteCount <= MAX_UNPACKED_BYTES) return;
+  const limit = formatMebibytes(MAX_UNPACKED_BYTES);
+  throw new FileContentError(
+    `it unpacks to ${formatMebibytes(byteCount)}, and the limit is ${limit}`,
+  );
+}
+
 export async function unpackParts(bytes: Buffer): Promise<Parts> {
   if (bytes.toString('hex', 0, 4) === COMPOUND_FILE_SIGNATURE) {
     throw new FileContentError(
@@ -47,22 +48,13 @@ export async function unpackParts(bytes: Buffer): Promise<Parts> {
     );
   }
   try {
-    const byteCount = measureUnpackedBytes(bytes);
-    if (byteCount <= MAX_UNPACKED_BYTES) return await promisify<Uint8Array, Parts>(unzip)(bytes);
-    const limit = formatMebibytes(MAX_UNPACKED_BYTES);
-    throw new FileContentError(
-      `it unpacks to ${formatMebibytes(byteCount)}, and the limit is ${limit}`,
-    );
+    assertUnpackedSize(measureUnpackedBytes(bytes));
+    return await promisify<Uint8Array, Parts>(unzip)(bytes);
   } catch (error) {
     if (error instanceof FileContentError) throw error;
     const cause = getErrorMessage(error);
     throw new FileContentError(`it is not an .xlsx workbook, or not completely saved (${cause})`);
   }
-}
-
-/** Uses the fastest compression level, because a save waits for it. */
-export function packParts(parts: Parts): Promise<Uint8Array> {
-  return promisify<AsyncZippable, AsyncZipOptions, Uint8Array>(zip)(parts, { level: 1 });
 }
 
 export function getPart(parts: Parts, path: string): Uint8Array {

@@ -28,22 +28,27 @@ export function createElementPattern(localName: string): RegExp {
   return new RegExp(`<${name}(?=[\\s/>])[^>]*?(?:/>|>[^]*?</${name}\\s*>)`, 'g');
 }
 
-function createAttributePattern(name: string): RegExp {
-  return new RegExp(`^(<[^>]*?)\\s${name}\\s*=\\s*["']([^"']*)["']`);
+const attributePatterns = new Map<string, RegExp>();
+
+function getAttributePattern(name: string): RegExp {
+  const pattern =
+    attributePatterns.get(name) ?? new RegExp(`^(<[^>]*?)\\s${name}\\s*=\\s*["']([^"']*)["']`);
+  attributePatterns.set(name, pattern);
+  return pattern;
 }
 
 export function getAttribute(elementXml: string, name: string): string | undefined {
-  return createAttributePattern(name).exec(elementXml)?.[2];
+  return getAttributePattern(name).exec(elementXml)?.[2];
 }
 
 export function removeAttribute(elementXml: string, name: string): string {
-  return elementXml.replace(createAttributePattern(name), '$1');
+  return elementXml.replace(getAttributePattern(name), '$1');
 }
 
 /** `value` must need no escaping. */
 export function setAttribute(elementXml: string, name: string, value: string): string {
   const pattern =
-    getAttribute(elementXml, name) === undefined ? /^(<[\w:]+)/ : createAttributePattern(name);
+    getAttribute(elementXml, name) === undefined ? /^(<[\w:]+)/ : getAttributePattern(name);
   return elementXml.replace(pattern, (_, start: string) => `${start} ${name}="${value}"`);
 }
 

@@ -1,6 +1,8 @@
 import type { FileRow, FileTable, ValuesByIndex } from '../FileDocument';
+import { forEachYielding } from '../forEachYielding';
 import { type ColumnFormat, decodeCell, encodeCell } from './ColumnFormat';
 import type { Cell, GridRow } from './Grid';
+import type { RowBlock } from './rowBlocks';
 import type { Footer } from './splitFooter';
 
 export interface GridColumn {
@@ -13,6 +15,7 @@ export interface GridColumn {
 export interface GridTable {
   table: FileTable;
   columns: GridColumn[];
+  recordRows: GridRow[];
   firstDataRowNumber: number;
   footer: Footer | undefined;
 }
@@ -26,6 +29,18 @@ export function decodeRow(row: GridRow, columns: GridColumn[]): FileRow {
     columns.findIndex((column) => column.position === position),
   );
   return { rowNumber, values, formulaIndexes };
+}
+
+export async function decodeBlocks(blocks: RowBlock[], columns: GridColumn[]): Promise<FileRow[]> {
+  const columnsJson = JSON.stringify(columns);
+  const rows: FileRow[] = [];
+  await forEachYielding(blocks, (block) => {
+    if (block.decoded?.columnsJson !== columnsJson) {
+      block.decoded = { columnsJson, rows: block.rows.map((row) => decodeRow(row, columns)) };
+    }
+    rows.push(...block.decoded.rows);
+  });
+  return rows;
 }
 
 /** The cells that hold `values`, by grid position. */

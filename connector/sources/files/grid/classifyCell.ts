@@ -3,7 +3,8 @@ import { type Cell, isFilledCell } from './Grid';
 import { DECIMAL_SEPARATORS, isCodeText, parseNumberCell } from './numberSpelling';
 
 /** `code` is digits that must stay text. `missing` is a marker such as `n/a` or `#DIV/0!`. */
-export type CellKind = 'empty' | 'number' | 'date' | 'bool' | 'code' | 'missing' | 'text';
+export const CELL_KINDS = ['empty', 'number', 'date', 'bool', 'code', 'missing', 'text'] as const;
+export type CellKind = (typeof CELL_KINDS)[number];
 
 const MISSING_VALUE_PATTERN = /^(?:n\/?a|nan|null|none|tbd|-?inf(?:inity)?|[-–—?]+|#\S+)$/i;
 

@@ -1,10 +1,11 @@
 import type { ColumnSchema, SourceOptions, TableSchema } from '../../Source';
 import type { ColumnFormat } from './ColumnFormat';
-import type { Grid, GridRow } from './Grid';
+import type { Grid } from './Grid';
 import type { GridColumn } from './GridTable';
 import { type GridDataType, inferDataType } from './inferDataType';
 import { type ColumnProfile, profileColumn } from './profileColumn';
 import { resolveDateSpelling, resolveNumberSpelling } from './resolveSpelling';
+import type { RowBlock } from './rowBlocks';
 
 export interface NamedPosition {
   name: string;
@@ -57,18 +58,19 @@ function createSchema({ name, dataType, profile }: TypedColumn, rowCount: number
   };
 }
 
-/** Infers the type and spelling of each column from all of `rows`. */
+/** Infers the type and spelling of each column from all rows of `blocks`. */
 export async function inferColumns(
   context: InferenceContext,
   namedPositions: NamedPosition[],
-  rows: GridRow[],
+  blocks: RowBlock[],
   firstDataRowNumber: number,
 ): Promise<{ columns: GridColumn[]; schemas: ColumnSchema[] }> {
   const { grid, previousSchema } = context;
+  const rowCount = blocks.reduce((count, block) => count + block.rows.length, 0);
   const typedColumns: TypedColumn[] = [];
   const restartColumns: TypedColumn[] = [];
   for (const { name, position } of namedPositions) {
-    const profile = await profileColumn(rows, position);
+    const profile = await profileColumn(blocks, position);
     const formattedType = grid.getFormattedType?.(firstDataRowNumber, position);
     const evidence = { name, profile, formattedType, hasNativeTypes: grid.hasNativeTypes };
     const previousType = previousSchema?.columns.find((column) => column.name === name)?.dataType;
@@ -83,6 +85,6 @@ export async function inferColumns(
       position: column.position,
       format: createFormat(context, column, typedColumns),
     })),
-    schemas: typedColumns.map((column) => createSchema(column, rows.length)),
+    schemas: typedColumns.map((column) => createSchema(column, rowCount)),
   };
 }

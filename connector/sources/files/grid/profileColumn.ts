@@ -1,5 +1,5 @@
 import { forEachYielding } from '../forEachYielding';
-import { type CellKind, classifyCell } from './classifyCell';
+import { CELL_KINDS, type CellKind, classifyCell } from './classifyCell';
 import {
   type DateOrder,
   type DateText,
@@ -9,10 +9,15 @@ import {
 } from './dateSpelling';
 import type { Cell, GridRow } from './Grid';
 import { type DecimalSeparator, findDecimalSeparator } from './numberSpelling';
+import type { RowBlock } from './rowBlocks';
 
 export interface Example {
   text: string;
   rowNumber: number;
+}
+
+interface AmbiguousDate extends Example {
+  orders: DateOrder[];
 }
 
 /** What the cells of one column show about its type and spelling. */
@@ -30,7 +35,7 @@ export interface ColumnProfile {
   /** A date that proves each order. */
   orderExamples: Map<DateOrder, Example>;
   /** The orders that all dates with several readings allow. */
-  ambiguousDate?: Example & { orders: DateOrder[] };
+  ambiguousDate?: AmbiguousDate;
   /** By order, a date valid in it, preferring one that shows a time and unpadded fields. */
   dateTemplates: Map<DateOrder, DateText>;
   booleanExample?: string;
@@ -44,11 +49,28 @@ function addNumber(profile: ColumnProfile, example: Example): void {
   const separator = findDecimalSeparator(text);
   const examples = separator ? profile.separatorExamples : profile.ambiguousNumbers;
   const key = separator ?? (text.includes('.') ? '.' : ',');
-  if (!examples.has(key)) examples.set(key, example);
+  addExample(examples, key, example);
 }
 
 function rankTemplate({ fields, time }: DateText): number {
   return (time ? 2 : 0) + Number(fields.some((field) => field.length === 1));
+}
+
+function addDateTemplate(profile: ColumnProfile, order: DateOrder, dateText: DateText): void {
+  const template = profile.dateTemplates.get(order);
+  if (!template || rankTemplate(dateText) > rankTemplate(template)) {
+    profile.dateTemplates.set(order, dateText);
+  }
+}
+
+function addAmbiguousDate(profile: ColumnProfile, date: AmbiguousDate): void {
+  const firstDate = profile.ambiguousDate ?? date;
+  const orders = firstDate.orders.filter((order) => date.orders.includes(order));
+  profile.ambiguousDate = { ...firstDate, orders };
+}
+
+function addExample<Key>(examples: Map<Key, Example>, key: Key, example: Example): void {
+  if (!examples.has(key)) examples.set(key, example);
 }
 
 function addDate(profile: ColumnProfile, example: Example): void {
@@ -58,21 +80,14 @@ function addDate(profile: ColumnProfile, example: Example): void {
   profile.hasOffset ||= /[Z+-]/i.test(dateText.time ?? '');
   const orders = findDateOrders(dateText);
   for (const order of orders) {
-    const template = profile.dateTemplates.get(order);
-    if (!template || rankTemplate(dateText) > rankTemplate(template)) {
-      profile.dateTemplates.set(order, dateText);
-    }
-    if (orders.length === 1 && !profile.orderExamples.has(order)) {
-      profile.orderExamples.set(order, example);
-    }
+    addDateTemplate(profile, order, dateText);
+    if (orders.length === 1) addExample(profile.orderExamples, order, example);
   }
   if (
     orders.length > 1 &&
     new Set(orders.map((order) => parseDateText(dateText, order))).size > 1
   ) {
-    const previous = profile.ambiguousDate ?? { ...example, orders };
-    const commonOrders = previous.orders.filter((order) => orders.includes(order));
-    profile.ambiguousDate = { ...previous, orders: commonOrders };
+    addAmbiguousDate(profile, { ...example, orders });
   }
 }
 
@@ -93,8 +108,8 @@ function addCell(profile: ColumnProfile, cell: Cell | undefined, rowNumber: numb
   }
 }
 
-export async function profileColumn(rows: GridRow[], position: number): Promise<ColumnProfile> {
-  const profile: ColumnProfile = {
+function createEmptyProfile(): ColumnProfile {
+  return {
     counts: { empty: 0, number: 0, date: 0, bool: 0, code: 0, missing: 0, text: 0 },
     nativeCount: 0,
     formulaCount: 0,
@@ -107,9 +122,40 @@ export async function profileColumn(rows: GridRow[], position: number): Promise<
     orderExamples: new Map(),
     dateTemplates: new Map(),
   };
-  await forEachYielding(rows, (row) => {
+}
+
+function profileRows(rows: GridRow[], position: number): ColumnProfile {
+  const profile = createEmptyProfile();
+  for (const row of rows) {
     addCell(profile, row.cells[position], row.rowNumber);
     if (row.formulaPositions?.includes(position)) profile.formulaCount += 1;
+  }
+  return profile;
+}
+
+/** Has the effect of adding each of the cells that `next` describes. */
+function addProfile(profile: ColumnProfile, next: ColumnProfile): void {
+  for (const kind of CELL_KINDS) profile.counts[kind] += next.counts[kind];
+  profile.nativeCount += next.nativeCount;
+  profile.formulaCount += next.formulaCount;
+  profile.hasFraction ||= next.hasFraction;
+  profile.hasLongInteger ||= next.hasLongInteger;
+  profile.hasTime ||= next.hasTime;
+  profile.hasOffset ||= next.hasOffset;
+  profile.booleanExample ??= next.booleanExample;
+  for (const entry of next.separatorExamples) addExample(profile.separatorExamples, ...entry);
+  for (const entry of next.ambiguousNumbers) addExample(profile.ambiguousNumbers, ...entry);
+  for (const entry of next.orderExamples) addExample(profile.orderExamples, ...entry);
+  for (const entry of next.dateTemplates) addDateTemplate(profile, ...entry);
+  if (next.ambiguousDate) addAmbiguousDate(profile, next.ambiguousDate);
+}
+
+export async function profileColumn(blocks: RowBlock[], position: number): Promise<ColumnProfile> {
+  const profile = createEmptyProfile();
+  await forEachYielding(blocks, ({ rows, profilesByPosition }) => {
+    const blockProfile = profilesByPosition.get(position) ?? profileRows(rows, position);
+    profilesByPosition.set(position, blockProfile);
+    addProfile(profile, blockProfile);
   });
   return profile;
 }

@@ -1,10 +1,10 @@
-import { mapYielding } from '../forEachYielding';
 import { inferPrimaryKey } from '../inferPrimaryKey';
 import { decodeCell } from './ColumnFormat';
 import { findHeader, type Header } from './findHeader';
 import { type GridRow, isFilledCell } from './Grid';
-import { decodeRow, type GridTable } from './GridTable';
+import { decodeBlocks, type GridTable } from './GridTable';
 import { type InferenceContext, inferColumns, type NamedPosition } from './inferColumns';
+import { splitIntoBlocks } from './rowBlocks';
 import { type Footer, splitFooter } from './splitFooter';
 
 /** Where a table is. A workbook's table object declares it; otherwise it is inferred. */
@@ -70,16 +70,17 @@ export async function readGridTable(
 ): Promise<GridTable> {
   const { namedPositions, recordRows, firstDataRowNumber, footer } = layout;
   const { name, rowNoun } = context.grid;
+  const blocks = splitIntoBlocks(recordRows);
   const { columns, schemas } = await inferColumns(
     context,
     namedPositions,
-    recordRows,
+    blocks,
     firstDataRowNumber,
   );
   const table = await inferPrimaryKey({
     schema: { name, columns: schemas, primaryKey: [], foreignKeys: [], isReadOnly: false },
-    rows: await mapYielding(recordRows, (row) => decodeRow(row, columns)),
+    rows: await decodeBlocks(blocks, columns),
     rowNoun,
   });
-  return { table, columns, firstDataRowNumber, footer };
+  return { table, columns, recordRows, firstDataRowNumber, footer };
 }
