@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { LockScreen } from './LockScreen';
 import { PrivacyCover } from './PrivacyCover';
@@ -10,7 +10,11 @@ export function LockGate({ children }: { children: ReactNode }) {
   const { isLocked, isCovered } = useLockGate();
   return (
     <View style={styles.fill}>
-      <View collapsable={false} style={isLocked ? styles.removed : styles.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={isLocked ? styles.hidden : styles.fill}
+      >
         {children}
       </View>
       {isLocked && <LockScreen />}
@@ -21,6 +25,10 @@ export function LockGate({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Unlike a view drawn on top, this also keeps out screen readers and a keyboard's Tab key.
-  removed: { display: 'none' },
+  // On iOS, `display: 'none'` destroys the native views, the navigator's included. Android keeps
+  // them, and would let a keyboard's Tab key reach views that are only transparent.
+  hidden:
+    Platform.OS === 'ios'
+      ? { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
 });
