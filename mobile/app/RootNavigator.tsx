@@ -29,7 +29,12 @@ export function RootNavigator() {
         <Stack.Screen name="Pair" component={PairScreen} />
         <Stack.Screen name="Connection" component={ConnectionTabs} />
         <Stack.Screen name="RecordList" component={RecordListScreen} />
-        <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+        <Stack.Screen
+          name="RecordEditor"
+          component={RecordEditorScreen}
+          // Since iOS 26 a swipe anywhere goes back, and would take the swipe to the previous page.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Conflicts" component={ConflictsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

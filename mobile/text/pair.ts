@@ -30,7 +30,8 @@ export const pairText = {
     },
     network: {
       title: 'Join the same network',
-      subtitle: 'An office address works only on the office Wi-Fi or VPN.',
+      subtitle:
+        'An office address works only on the office Wi-Fi or VPN. An iPhone must also allow Local Network for Rowpad.',
     },
     certificate: {
       title: 'Install the certificate',

@@ -29,7 +29,8 @@ export function OpenRecord(props: OpenEditor & { navigation: EditorNavigation })
   const base = useStore(stack.root.store, ({ record }) => record.edit.base);
   return (
     <View style={styles.layer}>
-      <View aria-hidden={children.length > 0} style={styles.layer}>
+      {/* Unless it is always a native view, a change of aria-hidden reparents the whole form. */}
+      <View collapsable={false} aria-hidden={children.length > 0} style={styles.layer}>
         <FormScreen
           scope={scope}
           title={title}

@@ -30,6 +30,8 @@ export function ScreenList<Item>({
       itemLayoutAnimation={ROW_TRANSITION}
       windowSize={WINDOW_SIZE}
       initialNumToRender={INITIAL_ROW_COUNT}
+      // Android's default detaches rows natively, also while Reanimated animates them.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/styles/metrics';
@@ -6,6 +6,11 @@ import { sizes, spacing } from '@/styles/metrics';
 // In points divided by the font scale, so large text makes any phone narrow and short.
 const NARROW_WIDTH = 370;
 const SHORT_HEIGHT = 560;
+
+/** The inset on iOS includes a gap above the home indicator. Android's ends at the navigation bar. */
+function getBottomMargin(bottomInset: number): number {
+  return Platform.OS === 'android' ? bottomInset + spacing.md : Math.max(bottomInset, spacing.md);
+}
 
 /** Follows rotation. `sideMargin` clears the notch and centres the content on a tablet. */
 export function useScreenLayout() {
@@ -20,7 +25,7 @@ export function useScreenLayout() {
     isShort: height / fontScale < SHORT_HEIGHT,
     insets,
     sideMargin: Math.max(safeMargin, (width - maxWidth) / 2),
-    bottomMargin: Math.max(insets.bottom, spacing.md),
+    bottomMargin: getBottomMargin(insets.bottom),
   };
 }
 
