@@ -33,7 +33,8 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   const isClientConnected = !reply.raw.destroyed;
   if (isClientConnected && code === 'internal_error') logUnexpectedError(error, request);
   if (isClientConnected && code === 'source_unavailable') request.log.warn(message);
-  if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
+  // A 401 has no WWW-Authenticate header: iOS handles that challenge itself, and can repeat the
+  // request or hold it until its timeout, which the app would report as offline.
   const body: ErrorBody = { code, message, ...details };
   reply.code(HTTP_STATUS_BY_ERROR_CODE[code]).send(body);
 }
