@@ -74,9 +74,7 @@ export class SimulatedUser {
     const { record, children } = (await this.openOrder()) ?? {};
     if (!record || !children) return;
     const orderTag = String(record.values.tag);
-    const seenTokens = [record, ...(children.lines ?? [])].flatMap(({ values }) =>
-      listTokens(values),
-    );
+    const seenTokens = [record, ...(children.lines ?? [])].flatMap((it) => this.listSeenTokens(it));
     if (record.rowVersion === null)
       this.oracle.waiveIntentions(this.device.name, (it) => it.orderTag === orderTag);
     const intention = this.addIntention({ draftId: null, orderTag }, orderTag, null, seenTokens);
@@ -158,6 +156,20 @@ export class SimulatedUser {
     }
   }
 
+  /** An edit on top of pending changes also builds on what was on screen when those were made. */
+  private listSeenTokens(record: LocalRecord | null): string[] {
+    const pendingIds = record?.pending ? this.listUnfinishedChangeIds() : [];
+    const pendingIntentions = this.oracle.intentions.filter(
+      ({ recordTag, changeId }) =>
+        recordTag === record?.values.tag && pendingIds.includes(changeId ?? ''),
+    );
+    const earlierTokens = pendingIntentions.flatMap(({ seenTokens, token }) => [
+      ...seenTokens,
+      token ?? '',
+    ]);
+    return [...new Set([...listTokens(record?.values), ...earlierTokens])];
+  }
+
   private createToken(): string {
     this.tokenCount += 1;
     return `${this.device.name}${this.tokenCount}`;
@@ -184,7 +196,7 @@ export class SimulatedUser {
     const key = base?.key ?? this.device.session.createTemporaryKey();
     const recordTag =
       formId === 'orders' ? context.orderTag : String(base?.values.tag ?? this.createToken());
-    const seenTokens = listTokens(base?.values);
+    const seenTokens = this.listSeenTokens(base);
     const isDeleted = formId === 'lines' && base !== null && this.random.isChosen(0.25);
     if (isDeleted) this.addIntention(context, recordTag, null, seenTokens);
     const values: FieldValues = {};
