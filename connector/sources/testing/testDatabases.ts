@@ -22,8 +22,8 @@ export interface TestDatabase {
 
 const createDatabaseName = () => `rowpad_test_${randomBytes(6).toString('hex')}`;
 
-function replaceDatabaseName(serverUrl: string, name: string): string {
-  const url = new URL(serverUrl);
+function replaceDatabaseName(serverUrl: string | undefined, name: string): string {
+  const url = new URL(String(serverUrl));
   url.pathname = name;
   return url.href;
 }
@@ -38,7 +38,7 @@ async function createSqliteDatabase(content?: Buffer): Promise<TestDatabase> {
     engine: 'sqlite',
     sourceText,
     execute: async (script) => void database.exec(script),
-    query: async (sql) => database.prepare(sql).all(),
+    query: async (sql) => database.prepare<[], Record<string, unknown>>(sql).all(),
     async drop() {
       database.close();
       rmSync(directory, { recursive: true, force: true });
@@ -86,7 +86,7 @@ async function createMysqlDatabase(): Promise<TestDatabase> {
     engine: 'mysql',
     sourceText: replaceDatabaseName(process.env.TEST_MYSQL_URL, name),
     execute: async (script) => void (await connection.query(script)),
-    query: async (sql) => (await connection.query(sql))[0],
+    query: async (sql) => (await connection.query<mysql.RowDataPacket[]>(sql))[0],
     async drop() {
       await connection.query(`rollback; drop database ${name}`).finally(() => connection.end());
     },
@@ -102,7 +102,7 @@ export function createTestDatabase(engine: Engine): Promise<TestDatabase> {
 /** Needs SAMPLE_DATA_DIRECTORY. Names are snake_case on PostgreSQL, and PascalCase otherwise. */
 export async function createChinookDatabase(engine: Engine): Promise<TestDatabase> {
   const readSample = (fileName: string) =>
-    readFileSync(join(process.env.SAMPLE_DATA_DIRECTORY, 'chinook', fileName));
+    readFileSync(join(String(process.env.SAMPLE_DATA_DIRECTORY), 'chinook', fileName));
   if (engine === 'sqlite') {
     return createSqliteDatabase(readSample('Chinook_Sqlite_AutoIncrementPKs.sqlite'));
   }
