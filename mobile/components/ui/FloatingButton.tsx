@@ -1,32 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useStyles } from '@/context/ThemeContext';
 import { radii, spacing } from '@/styles/metrics';
 import type { Theme } from '@/styles/theme';
 
 import { Button, type ButtonProps } from './Button';
-import { useScreenLayout } from './useScreenLayout';
+import { FloatingAnchor } from './FloatingAnchor';
 
 /** The screen's main action. Render it after the list, which needs `hasFloatingControl`. */
 export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
   const styles = useStyles(createStyles);
-  const { sideMargin, bottomMargin } = useScreenLayout();
   return (
-    <View style={[styles.anchor, { marginHorizontal: sideMargin, bottom: bottomMargin }]}>
+    <FloatingAnchor alignItems="flex-end">
       <Button {...props} style={styles.button} />
-    </View>
+    </FloatingAnchor>
   );
 }
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    anchor: {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      alignItems: 'flex-end',
-      pointerEvents: 'box-none',
-    },
     button: {
       paddingHorizontal: spacing.xl,
       borderRadius: radii.round,

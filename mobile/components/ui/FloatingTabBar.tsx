@@ -8,9 +8,9 @@ import { radii, sizes, spacing } from '@/styles/metrics';
 import type { Theme } from '@/styles/theme';
 
 import { AppText } from './AppText';
+import { FloatingAnchor } from './FloatingAnchor';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { useScreenLayout } from './useScreenLayout';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -29,10 +29,9 @@ interface FloatingTabBarProps extends BottomTabBarProps {
 export function FloatingTabBar({ state, navigation, items }: FloatingTabBarProps) {
   const styles = useStyles(createStyles);
   const { isDark } = useTheme();
-  const { bottomMargin } = useScreenLayout();
   const { haptics } = useServices();
   return (
-    <View style={[styles.anchor, { bottom: bottomMargin }]}>
+    <FloatingAnchor alignItems="center">
       <View style={styles.shadow}>
         <BlurView tint={isDark ? 'dark' : 'light'} style={styles.blur}>
           <View role="tablist" style={styles.bar}>
@@ -50,7 +49,7 @@ export function FloatingTabBar({ state, navigation, items }: FloatingTabBarProps
           </View>
         </BlurView>
       </View>
-    </View>
+    </FloatingAnchor>
   );
 }
 
@@ -98,13 +97,6 @@ function TabButton({ item, isSelected, onPress }: TabButtonProps) {
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    anchor: {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      alignItems: 'center',
-      pointerEvents: 'box-none',
-    },
     shadow: { borderRadius: radii.tabBar, boxShadow: `0 6px 20px ${colors.floatingShadow}` },
     blur: { borderRadius: radii.tabBar, overflow: 'hidden' },
     bar: {
