@@ -174,6 +174,32 @@ describe('Keep mine', () => {
   });
 });
 
+describe('an editor that was open on a discarded insert that had been applied', () => {
+  async function discardAppliedInsert() {
+    const device = await createTestDevice();
+    device.connector.dropNextResponse();
+    const { changeId } = await device.insertOrder({ name: 'New' });
+    await device.setOnline(false);
+    const { record } = await device.readDetail(device.queue.changes[0].key);
+    await device.session.discardChange(changeId);
+    await device.setOnline(true);
+    return { device, record };
+  }
+
+  it('does not report its delete as done', async () => {
+    const { device, record } = await discardAppliedInsert();
+    const { outcome } = await device.session.deleteRecord(record, {});
+    expect(await outcome).toMatchObject({ state: 'failed', failure: { code: 'not_found' } });
+  });
+
+  it('does not insert the record again through Keep mine', async () => {
+    const { device, record } = await discardAppliedInsert();
+    await device.save(createEdit(record, { qty: '4' }));
+    await device.resolveConflict('mine');
+    expect(device.connector.getRows('orders', { name: 'New' })).toHaveLength(1);
+  });
+});
+
 describe('Keep server', () => {
   it("discards the record's chain and shows the office's values", async () => {
     const device = await createConflict();

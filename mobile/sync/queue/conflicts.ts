@@ -5,7 +5,7 @@ import type { Conflict } from '@/models/ChangeSummary';
 import { getRecordTitle } from '@/models/recordTitle';
 
 import { filterFields } from '../collections';
-import { createId } from '../ids';
+import { createId, getTemporaryKeyId } from '../ids';
 import type { SessionContext } from '../SessionContext';
 import { INITIAL_PROGRESS, isDone, type QueuedChange } from './queueEntry';
 import type { QueueItem } from './QueueIndex';
@@ -93,9 +93,11 @@ export async function rebaseChange(
   serverRecord: FormRecord | null,
 ): Promise<void> {
   const { change, entry } = item;
+  // If the record's discarded insert was applied after all, its id keeps this one from repeating it.
+  const insertId = change.op === 'update' && !serverRecord && getTemporaryKeyId(item.key);
   const replacement: QueuedChange = {
     ...change,
-    requestId: createId(context.services.system),
+    requestId: insertId || createId(context.services.system),
     baseVersion: { changeId: null, rowVersion: serverRecord?.rowVersion ?? null },
     key: serverRecord?.key ?? item.key,
     childVersions: null,

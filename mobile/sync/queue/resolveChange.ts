@@ -3,6 +3,7 @@ import type { FormDefinition } from '@rowpad/protocol/form';
 import type { FieldValues } from '@rowpad/protocol/record';
 
 import { filterFields } from '../collections';
+import { getTemporaryKeyId } from '../ids';
 import {
   getResult,
   type ChangeProgress,
@@ -66,6 +67,11 @@ export function resolveChange(
   const predecessorResult = getResult(index.findItem(change.baseVersion.changeId)?.change);
   const key = predecessorResult?.key ?? change.key;
   const rowVersion = resolveVersion(index, change.baseVersion);
+  if (op === 'delete' && predecessorResult === undefined && getTemporaryKeyId(key)) {
+    // A discarded insert may have been applied, so the delete cannot count as done.
+    const message = `the insert of "${key}" was discarded, so its row cannot be identified`;
+    return { outcome: { state: 'failed', code: 'not_found', message, field: null } };
+  }
   if (rowVersion === null) {
     return op === 'update'
       ? { outcome: { state: 'conflict', serverRecord: null } }
