@@ -32,8 +32,9 @@ function getEnteredValues({ form, evaluator }: EvaluatedRecord): FieldValues {
   );
 }
 
-function getFormulaValues(
-  { form, evaluator }: EvaluatedRecord,
+/** The values of the stored formulas that are outdated, visible and can be calculated. */
+export function getFormulaValues(
+  { form, evaluator }: Pick<EvaluatedRecord, 'form' | 'evaluator'>,
   isOutdated: (formula: Control) => boolean,
 ): FieldValues {
   const values: FieldValues = {};

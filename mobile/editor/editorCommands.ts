@@ -1,8 +1,10 @@
 import type { ChangeFailure } from '@/models/ChangeSummary';
+import { ignoreFailure } from '@/sync/async/ignoreFailure';
 import type { SaveOutcome } from '@/sync/types';
 
 import { createSaveEdit } from './createSaveEdit';
 import type { FormStack } from './FormStack';
+import { recalculateOwnFormulas } from './recalculateFormulas';
 import type { RecordEditor } from './RecordEditor';
 import { isEmptyEdit } from './recordEdits';
 import { waitForOutcome } from './waitForOutcome';
@@ -52,12 +54,17 @@ export function saveInput(editor: RecordEditor): Promise<CommandResult> {
       await editor.discardInput();
       return { state: 'unchanged' };
     }
+    const hasLaterChanges = isRepair && session.countDependentChanges(replacesChangeId) > 0;
     // A draft write that landed after saveRecord would bring the removed draft back.
     await editor.draftWriter.flush();
     const receipt = await session.saveRecord(edit, { draftId: editor.draftId, replacesChangeId });
     editor.store.setState({ hasUnsavedInput: false });
     const outcome = await waitForOutcome(receipt, clock);
     editor.store.setState({ activity: 'closed' });
+    if (hasLaterChanges && outcome.state === 'done') {
+      const changedFields = Object.keys(edit.values);
+      void ignoreFailure(recalculateOwnFormulas(session, { ...edit, changedFields }));
+    }
     return convertOutcome(editor, receipt.changeId, outcome);
   });
 }
@@ -68,14 +75,17 @@ export function deleteStoredRecord(editor: RecordEditor): Promise<CommandResult>
   const { replacesChangeId } = editor.initialInput;
   return runCommand(editor, 'deleting', async ({ root }) => {
     const { edit } = root.record;
-    if (replacesChangeId !== null) await session.discardChange(replacesChangeId);
     let result: CommandResult = { state: 'done' };
     if (edit.base) {
       const receipt = await session.deleteRecord(edit.base, editor.getStoredChildren());
       result = convertOutcome(editor, receipt.changeId, await waitForOutcome(receipt, clock));
     }
-    if (result.state === 'refused') await session.discardChange(result.changeId);
-    else await editor.discardInput();
+    if (result.state === 'refused') {
+      await session.discardChange(result.changeId);
+      return result;
+    }
+    if (replacesChangeId !== null) await session.discardChange(replacesChangeId);
+    await editor.discardInput();
     return result;
   });
 }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/ServicesContext';
+import { recalculateOwnFormulas, recalculateTotals } from '@/editor/recalculateFormulas';
 import type { Conflict } from '@/models/ChangeSummary';
 import { useForms } from '@/store/useForms';
 import { useSession } from '@/store/useSession';
@@ -16,13 +17,19 @@ export function useConflictsScreen(connectionId: string) {
   const conflicts = useStore(session.queue, (queue) => queue.conflicts);
   const [isResolving, setIsResolving] = useState(false);
 
-  async function resolveConflict({ changeId, recordTitle }: Conflict, choice: 'mine' | 'server') {
+  async function resolveConflict(conflict: Conflict, choice: 'mine' | 'server') {
+    const { changeId, summaryId, recordTitle } = conflict;
+    const change = session.queue.getState().changes.find(({ id }) => id === summaryId);
     setIsResolving(true);
     const isResolved = await runStorageCommand(() => session.resolveConflict(changeId, choice));
     setIsResolving(false);
     if (!isResolved) return;
     haptics.signalSuccess();
     showToast('success', text.conflicts.kept[choice], recordTitle);
+    await runStorageCommand(async () => {
+      if (choice === 'mine') await recalculateOwnFormulas(session, conflict);
+      if (change) await recalculateTotals(session, change);
+    });
   }
 
   return { session, forms, conflicts, isResolving, resolveConflict };

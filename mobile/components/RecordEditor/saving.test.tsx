@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { OUTCOME_TIMEOUT_MS } from '@/editor/waitForOutcome';
 import { applyChange } from '@/testing/renderApp';
-import { goBack, openSyncTab, press, typeInto } from '@/testing/userActions';
+import {
+  goBack,
+  openConnection,
+  openForm,
+  openSyncTab,
+  press,
+  typeInto,
+} from '@/testing/userActions';
 
 import { demoForms } from '../../../dev/demo/demoForms';
 import {
@@ -118,8 +125,31 @@ describe('a refused change', () => {
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
 
-  it('is corrected in its line after the order itself was applied', async () => {
-    const { connector } = await renderOrder();
+  it('is kept when the deletion of its record is refused too', async () => {
+    const { connector, restartApp } = await saveRefusedTag();
+    connector.setChangeRefusal({ code: 'still_referenced' });
+    await chooseMenuAction('Delete record');
+    await press('Delete');
+    await screen.findByText('Nothing was deleted');
+    await restartApp();
+    await openForm('Inspections');
+    await press('Failed');
+    expect(await screen.findByLabelText('Asset tag')).toHaveDisplayValue('A-1041');
+  });
+
+  it('is discarded with its record', async () => {
+    const { connector } = await saveRefusedTag();
+    await chooseMenuAction('Delete record');
+    await press('Delete');
+    await waitUntilClosed();
+    expect(connector.getRows('inspections', { id: '4' })).toEqual([]);
+    await goBack();
+    await openSyncTab();
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+
+  async function saveRefusedLine() {
+    const app = await renderOrder();
     await addLine('Bay leaves', '300');
     const limitQuantity = (control) =>
       control.field === 'Qty' ? { ...control, max: 200 } : control;
@@ -127,9 +157,25 @@ describe('a refused change', () => {
       ...form,
       controls: form.controls.map(limitQuantity),
     }));
-    await applyChange(() => connector.setForms(forms));
+    await applyChange(() => app.connector.setForms(forms));
     await press('Save');
     await screen.findByText('This value is outside the allowed range');
+    return app;
+  }
+
+  it("no longer counts in the order's stored total once its line is discarded", async () => {
+    const { connector, restartApp } = await saveRefusedLine();
+    await restartApp();
+    await openConnection();
+    await openSyncTab();
+    await press('Failed');
+    await press('Discard');
+    await press('Discard');
+    await waitFor(() => expect(connector.getRows('orders')).toMatchObject([{ total: '1191.60' }]));
+  });
+
+  it('is corrected in its line after the order itself was applied', async () => {
+    const { connector } = await saveRefusedLine();
     await typeInto('Qty', '3');
     await press('Done');
     await saveAndClose();

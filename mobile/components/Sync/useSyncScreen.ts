@@ -4,6 +4,7 @@ import { useRootNavigation } from '@/app/useRootNavigation';
 import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useFormatter } from '@/context/FormatterContext';
+import { recalculateTotals } from '@/editor/recalculateFormulas';
 import { describeErrorCode } from '@/format/describeError';
 import type { ChangeSummary } from '@/models/ChangeSummary';
 import { useConnection } from '@/store/useConnection';
@@ -60,10 +61,12 @@ export function useSyncScreen(connectionId: string) {
     await runStorageCommand(() => session.retryChange(id));
   }
 
-  async function discardChange({ id }: ChangeSummary) {
+  async function discardChange(change: ChangeSummary) {
     closeSheet();
-    const isDiscarded = await runStorageCommand(() => session.discardChange(id));
-    if (isDiscarded) showToast('success', text.sync.discarded);
+    const isDiscarded = await runStorageCommand(() => session.discardChange(change.id));
+    if (!isDiscarded) return;
+    showToast('success', text.sync.discarded);
+    await runStorageCommand(() => recalculateTotals(session, change));
   }
 
   return {
