@@ -21,6 +21,8 @@ export interface Intention {
   recordTag: string;
   /** Null for a delete. */
   token: string | null;
+  /** The column that holds `token`. */
+  field?: string;
   /** The values that were on screen. */
   seenTokens: string[];
   /** Set once the user has pressed Save. */

@@ -152,7 +152,17 @@ export class SimulatedUser {
       if (typeof token !== 'string' || !token.endsWith(TOO_LONG_SUFFIX)) continue;
       const shortToken = token.replace(TOO_LONG_SUFFIX, '');
       values[field] = shortToken;
-      if (intention) intention.token = shortToken;
+      if (!intention) continue;
+      intention.token = shortToken;
+      // The correction supersedes this field in the record's later unsent edits.
+      const { intentions } = this.oracle;
+      this.oracle.waiveIntentions(
+        this.device.name,
+        (it) =>
+          it.recordTag === intention.recordTag &&
+          it.field === field &&
+          intentions.indexOf(it) > intentions.indexOf(intention),
+      );
     }
   }
 
@@ -205,7 +215,7 @@ export class SimulatedUser {
       const suffix = this.random.isChosen(0.03) ? TOO_LONG_SUFFIX : '';
       const token = field === 'tag' ? recordTag : this.createToken() + suffix;
       values[field] = token;
-      this.addIntention(context, recordTag, token, seenTokens);
+      this.addIntention(context, recordTag, token, seenTokens).field = field;
     }
     return { formId, key, base, values, lookupTexts: {}, isDeleted, children: {} };
   }

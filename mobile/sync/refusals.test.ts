@@ -51,6 +51,14 @@ describe('a refused change', () => {
     expect(device.getOrder('4')).toMatchObject({ name: 'Short', qty: '6' });
   });
 
+  it('does not let a successor overwrite its correction', async () => {
+    const device = await createTestDevice();
+    const { changeId } = await device.updateOrder('1', { name: TOO_LONG, qty: '1' });
+    await device.updateOrder('1', { name: 'Earlier', qty: '6' });
+    await correctChange(device, changeId, (edit) => (edit.values.name = 'Latest'));
+    expect(device.getOrder('1')).toMatchObject({ name: 'Latest', qty: '6' });
+  });
+
   it('keeps its successors when it is corrected to nothing', async () => {
     const device = await createTestDevice();
     const { changeId } = await device.updateOrder('1', { name: TOO_LONG });

@@ -87,6 +87,8 @@ export const editorText = {
     failedHelp: 'an earlier change needs you on the Sync tab',
     review: 'Review',
     refused: 'Not saved',
+    laterChanges: (count: number) =>
+      `Not shown here: ${formatCount(count, 'later change')} to this record, sent after this one`,
     changed: 'Changed in the office',
     changedHelp: 'while you were editing it',
     loadLatest: 'Load latest',

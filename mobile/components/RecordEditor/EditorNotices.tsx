@@ -90,6 +90,11 @@ function RecordNotice({ editor, navigation, actions }: NoticeProps) {
 function InputNotices({ editor, stack }: NoticeProps) {
   const refusal = useStore(editor.store, (state) => state.generalRefusal);
   const hasDraftFailed = useStore(editor.store, (state) => state.hasDraftFailed);
+  const { replacesChangeId } = editor.initialInput;
+  const laterChangeCount =
+    replacesChangeId === null
+      ? 0
+      : editor.environment.session.countDependentChanges(replacesChangeId);
   const unsavableInput = useStore(
     stack.root.store,
     useShallow(({ record }) => findUnsavableInput(record.edit, stack.designs)),
@@ -103,6 +108,9 @@ function InputNotices({ editor, stack }: NoticeProps) {
           title={notices.refused}
           message={describeErrorCode(refusal.code)}
         />
+      )}
+      {laterChangeCount > 0 && (
+        <Banner tone="info" icon="time-outline" message={notices.laterChanges(laterChangeCount)} />
       )}
       {unsavableInput.length > 0 && (
         <Banner

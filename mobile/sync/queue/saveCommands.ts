@@ -16,6 +16,7 @@ import { isFinished, type QueuedChange, type QueueEntry } from './queueEntry';
 import { EMPTY_CONTENT, mergeContent } from './recordContent';
 import type { Sender } from './Sender';
 import { findFailure } from './summarizeEntry';
+import { supersedeLaterValues } from './supersedeLaterValues';
 
 /** An equal Save within this time is the second of two taps, even if the first is done. */
 const REPEATED_SAVE_WINDOW_MS = 2_000;
@@ -114,7 +115,9 @@ export function createSaveCommands(
     if (repeatedEntryId !== undefined) return repeatedEntryId;
     const draftWriteId = draftId === undefined ? null : await drafts.getWriteId(draftId);
     const entry = { ...buildEntry(edit, options), draftWriteId: draftWriteId ?? undefined };
+    const refusedEntry = queue.index.findEntry(entry.id);
     await queue.writeEntry(entry);
+    if (refusedEntry) await supersedeLaterValues(context, refusedEntry, entry);
     attempts.clearRetries(entry.changes.map(({ id }) => id));
     lastSave = { input, draftId, entryId: entry.id, uptimeMs: services.clock.getUptime() };
     return entry.id;
