@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderItem, saveAndClose } from '@/components/RecordEditor/testing/editorActions';
 import { applyChange } from '@/testing/renderApp';
 import { goBack, press } from '@/testing/userActions';
 
@@ -59,6 +60,21 @@ it('says when location is turned off', async () => {
   await applyChange(() => location.reportError());
 
   expect(screen.getByText(/^Turn on location/)).toBeOnTheScreen();
+});
+
+it('goes on searching while another page is shown', async () => {
+  const { connector, services } = await renderItem([
+    { field: 'Location', type: 'location' },
+    { field: 'Notes', pageIndex: 1 },
+  ]);
+  services.location.hasSignal = false;
+  await press(ADD_LOCATION);
+
+  await press('Page 2', 'tab');
+  await applyChange(() => services.location.reportFix({ latitude: 3, longitude: 4 }));
+  await saveAndClose();
+
+  expect(connector.getRows('items')).toMatchObject([{ Location: '3.000000,4.000000' }]);
 });
 
 it('stops watching when the editor closes', async () => {

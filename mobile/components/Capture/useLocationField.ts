@@ -1,10 +1,10 @@
 import type { Control } from '@rowpad/protocol/form';
 import type { FieldValues } from '@rowpad/protocol/record';
 import { createLocationValues } from '@rowpad/protocol/values/location';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import type { LocationFix } from '@/device/types';
+import type { LocationFix, Unsubscribe } from '@/device/types';
 import { usePermission } from '@/store/usePermission';
 
 import { findLocation, type LocationResult } from './findLocation';
@@ -13,6 +13,8 @@ import { formatLocation } from './formatLocation';
 export interface LocationBinding {
   control: Control;
   values: FieldValues;
+  /** Ends a search. Unmounting does not, because the field unmounts when its page is left. */
+  signal: AbortSignal;
   onChange(values: FieldValues): void;
 }
 
@@ -22,26 +24,32 @@ function getAccuracy(control: Control, values: FieldValues, fix: LocationFix): n
   return fixValues.every(([field, value]) => values[field] === value) ? fix.accuracyMetres : null;
 }
 
-export function useLocationField({ control, values, onChange }: LocationBinding) {
+export function useLocationField({ control, values, signal, onChange }: LocationBinding) {
   const { location, clock, haptics } = useServices();
   const permission = usePermission(location.permission);
   const [isLocating, setLocating] = useState(false);
   const [result, setResult] = useState<LocationResult>();
+  const cancelSearch = useRef<Unsubscribe>(undefined);
 
-  const handleResult = useEffectEvent((newResult: LocationResult) => {
+  function stopLocating() {
+    cancelSearch.current?.();
+    setLocating(false);
+  }
+
+  function handleResult(newResult: LocationResult) {
     setLocating(false);
     setResult(newResult);
     if ('failure' in newResult) return haptics.signalError();
     haptics.signalSuccess();
     onChange(createLocationValues(control, newResult.fix));
-  });
-
-  useEffect(() => {
-    if (isLocating) return findLocation({ location, clock }, (found) => handleResult(found));
-  }, [isLocating, location, clock]);
+  }
 
   async function startLocating() {
-    setLocating(await permission.request());
+    if (!(await permission.request()) || signal.aborted) return;
+    cancelSearch.current?.();
+    cancelSearch.current = findLocation({ location, clock }, handleResult);
+    signal.addEventListener('abort', cancelSearch.current);
+    setLocating(true);
   }
 
   return {
@@ -50,7 +58,7 @@ export function useLocationField({ control, values, onChange }: LocationBinding)
     failure: !isLocating && result && 'failure' in result ? result.failure : undefined,
     isLocating,
     permission,
-    toggleLocating: () => (isLocating ? setLocating(false) : void startLocating()),
+    toggleLocating: () => (isLocating ? stopLocating() : void startLocating()),
     clearLocation: () => onChange(createLocationValues(control, null)),
   };
 }

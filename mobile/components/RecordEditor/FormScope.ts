@@ -11,6 +11,8 @@ export interface FormScope {
   form: RecordForm;
   session: ConnectionSession;
   isReadOnly: boolean;
+  /** Aborts when the form's editor closes. */
+  signal: AbortSignal;
   runAction(action: RecordAction): void;
   /** Opens the child editor, on a new row if `edit` is absent. */
   openRow(subForm: SubForm, edit?: RecordEdit): void;

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -23,11 +23,14 @@ export function useFormScope(
   const isFormReadOnly = useStore(form.store, ({ record }) => record.form.readOnly);
   const isRootReadOnly = useStore(stack.root.store, ({ record }) => record.form.readOnly);
   const isReadOnly = Boolean(isFormReadOnly || isRootReadOnly);
+  const [controller] = useState(() => new AbortController());
+  useEffect(() => () => controller.abort(), [controller]);
   return useMemo(
     () => ({
       form,
       session: editor.environment.session,
       isReadOnly,
+      signal: controller.signal,
       runAction,
       openRow(subForm, edit) {
         const design = findForm(stack.designs, subForm.formId);
@@ -37,6 +40,6 @@ export function useFormScope(
       },
       flushDraft: () => void editor.draftWriter.flush(),
     }),
-    [editor, stack, form, isReadOnly, runAction],
+    [editor, stack, form, isReadOnly, controller, runAction],
   );
 }

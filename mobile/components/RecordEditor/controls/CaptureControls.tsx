@@ -56,6 +56,7 @@ export function LocationControl({ scope, control }: ControlProps) {
       <LocationField
         control={control}
         values={values}
+        signal={scope.signal}
         onChange={(locationValues) => scope.form.setValues(locationValues)}
         isReadOnly={fieldProps.isReadOnly}
         hasError={Boolean(fieldProps.error)}
