@@ -41,6 +41,11 @@ describe('an insert', () => {
     expect(findProblems([{ field: 'a', ...rules }], { a: value })).toEqual([]);
   });
 
+  it('accepts a required checkbox that was left unticked', () => {
+    const checkbox = { field: 'a', type: 'checkbox', dataType: 'bool', requiredWhen: 'TRUE' };
+    expect(findProblems([checkbox], {})).toEqual([]);
+  });
+
   it('needs a conditionally required value when the condition holds', () => {
     expect(findProblems(photoControls, { Result: 'Fail' })).toEqual(['Photo: required']);
   });

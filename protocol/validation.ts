@@ -86,7 +86,8 @@ function findFieldProblem(
   }
   const value = evaluator.getFieldValue(field);
   if (isEmptyValue(value)) {
-    const isEnteredByUser = control.type !== 'formula' && !control.readOnly;
+    // A checkbox without a value is shown unticked, which is an answer.
+    const isEnteredByUser = !['formula', 'checkbox'].includes(control.type) && !control.readOnly;
     return isEnteredByUser && evaluator.isRequired(control) ? 'required' : undefined;
   }
   // An untouched value is never written, so one that predates a rule does not block the save.

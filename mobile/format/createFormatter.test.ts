@@ -23,6 +23,7 @@ describe('formatValue', () => {
     [{ dataType: 'date' }, '2027-03-14', '14. März 2027'],
     [{ dataType: 'date' }, 'last Tuesday', 'last Tuesday'],
     [{ dataType: 'bool' }, false, 'No'],
+    [{ type: 'checkbox', dataType: 'int' }, '1', 'Yes'],
     [{ type: 'signature' }, 'digest', 'Image'],
     [{ type: 'location' }, '51.5,-0.12', '51.5, -0.12'],
     [{ dataType: 'decimal' }, null, ''],

@@ -4,6 +4,7 @@ import type { FieldValue } from '@rowpad/protocol/record';
 import { formatNumber, formatNumberInput } from '@rowpad/protocol/values/number';
 
 import type { DeviceLocale } from '@/device/types';
+import { isCheckedValue } from '@/editor/inputValues';
 import type { LocalRecord } from '@/models/LocalRecord';
 import { text } from '@/text';
 
@@ -17,7 +18,9 @@ export function createFormatter({ languageTag, separators }: DeviceLocale, getNo
   /** The display text of a canonical value; empty for null. */
   function formatValue(control: Control | undefined, value: FieldValue | undefined): string {
     if (value === null || value === undefined) return '';
-    if (typeof value === 'boolean') return value ? text.values.yes : text.values.no;
+    if (typeof value === 'boolean' || control?.type === 'checkbox') {
+      return isCheckedValue(value) ? text.values.yes : text.values.no;
+    }
     if (!control) return value;
     if (isImageControl(control) || control.dataType === 'blob') return text.values.image;
     if (control.type === 'location') return value.replace(/,\s*/, ', ');

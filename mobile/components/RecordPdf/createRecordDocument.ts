@@ -1,9 +1,10 @@
 import type { Control } from '@rowpad/protocol/form';
-import { getControlFields, getReadableFields, isImageControl } from '@rowpad/protocol/formFields';
+import { getControlFields, isImageControl } from '@rowpad/protocol/formFields';
 import { convertInstantToValue } from '@rowpad/protocol/values/temporal';
 
 import type { ChildList, EvaluatedRecord } from '@/editor/EditEvaluator';
 import { createPageLayouts, getVisiblePages } from '@/editor/pageLayout';
+import { createRecordSnapshot } from '@/editor/recordSnapshot';
 import type { Formatter } from '@/format/createFormatter';
 import { formatFormulaResult } from '@/format/formatFormulaResult';
 import { getRecordTitle } from '@/models/recordTitle';
@@ -22,14 +23,6 @@ function isNumberControl({ type, dataType, lookup }: Control): boolean {
   return type === 'formula' || (!lookup && (dataType === 'int' || dataType === 'decimal'));
 }
 
-function getShownContent({ form, edit, evaluator }: EvaluatedRecord) {
-  const fields = getReadableFields(form, []);
-  return {
-    values: Object.fromEntries(fields.map((field) => [field, evaluator.getFieldValue(field)])),
-    lookupTexts: { ...edit.base?.lookupTexts, ...edit.lookupTexts },
-  };
-}
-
 async function createField(
   record: EvaluatedRecord,
   control: Control,
@@ -46,7 +39,7 @@ async function createField(
     );
     return { kind: 'number', label, value };
   }
-  const content = getShownContent(record);
+  const content = createRecordSnapshot(record);
   const fieldValue = field && content.values[field];
   if (isImageControl(control) && field && typeof fieldValue === 'string') {
     const dataUri = await context.loadImageDataUri({
@@ -130,7 +123,7 @@ export async function createRecordDocument(
   return {
     languageTag,
     formName: form.name,
-    title: getRecordTitle(form, getShownContent(record)) || text.common.newRecord,
+    title: getRecordTitle(form, createRecordSnapshot(record)) || text.common.newRecord,
     // Paper outlives "today", so both timestamps are written in full.
     updatedLine: updatedAt ? text.values.updated(formatTemporal(updatedAt), updatedBy) : undefined,
     createdLine: text.pdf.created(
