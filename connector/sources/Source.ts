@@ -7,6 +7,8 @@ export interface ColumnSchema {
   isNullable: boolean;
   /** The source supplies a value when an insert omits the column. */
   hasDefault: boolean;
+  /** For `bool`: that value is the constant true. */
+  isTrueByDefault?: boolean;
   /** An auto-increment, identity or computed column, or a spreadsheet formula. */
   isGenerated: boolean;
   maxLength?: number;
@@ -51,6 +53,8 @@ export interface RowSelection {
   keyColumns: string[];
   columns: string[];
   lookups: LookupJoin[];
+  /** Those of `columns` that the caller only sends on, so that they may stay in `valuesJson`. */
+  forwardedColumns?: string[];
 }
 
 /** The canonical text of each of `keyColumns`, in order. */
@@ -71,6 +75,8 @@ export interface SourceRow {
   key: RowKey;
   /** Canonical values of the selected columns. A blob is a digest, never its bytes. */
   values: FieldValues;
+  /** A JSON object with the canonical values of the forwarded columns that `values` lacks. */
+  valuesJson?: string;
   lookupTexts: Record<string, string>;
   /** Covers every column of the table, selected or not. */
   rowVersion: string;

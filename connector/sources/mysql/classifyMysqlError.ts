@@ -43,8 +43,7 @@ export function classifyMysqlError(
     code: CODE_BY_ERROR_NUMBER[errorNumber] ?? classifySqlState(sqlState),
     detail: `${isMessageSafe ? `${message}, ` : ''}error ${errorNumber}`,
     column: COLUMN_PATTERN.exec(message)?.slice(1).find(Boolean),
-    // MySQL 8 prefixes the index with its table.
-    constraint: /for key '(?:[^']*\.)?([^']+)'$/.exec(message)?.[1],
+    constraint: /.*for key '(.+)'$/s.exec(message)?.[1],
     isParameterRefused: COLLATION_ERROR_NUMBERS.includes(errorNumber),
   };
 }

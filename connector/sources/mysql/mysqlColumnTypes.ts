@@ -85,13 +85,20 @@ function getEnumType(columnType: string): ColumnType {
   return { dataType: 'string', options, codec: { ...createEnumCodec(options), encodeKey } };
 }
 
-function getIntegerType(typeName: string, bitCount: number, isUnsigned: boolean): ColumnType {
-  const codec = castParameters(
-    createIntegerCodec(bitCount, isUnsigned),
-    isUnsigned ? 'unsigned' : 'signed',
-  );
-  if (typeName === 'bit') codec.wrapColumn = (reference) => sql`cast(${reference} as unsigned)`;
-  return { dataType: 'int', codec };
+/** Read as a number, because BIT arrives as bytes and ZEROFILL pads its text. */
+function castToUnsigned(codec: ColumnCodec): ColumnCodec {
+  return {
+    ...castParameters(codec, 'unsigned'),
+    wrapColumn: (reference) => sql`cast(${reference} as unsigned)`,
+  };
+}
+
+function getIntegerType(bitCount: number, isUnsigned: boolean): ColumnType {
+  const codec = createIntegerCodec(bitCount, isUnsigned);
+  return {
+    dataType: 'int',
+    codec: isUnsigned ? castToUnsigned(codec) : castParameters(codec, 'signed'),
+  };
 }
 
 /** `columnType` is the full definition, such as `decimal(10,2) unsigned`. */
@@ -101,16 +108,20 @@ export function getMysqlColumnType(columnType: string, isKey: boolean): ColumnTy
   const size = Number(sizeText);
   const scale = scaleText === undefined ? undefined : Number(scaleText);
   const bitCount = BIT_COUNT_BY_TYPE[typeName];
-  if (/^(?:tinyint|bit)\(1\)/.test(columnType) && !isKey)
-    return { dataType: 'bool', codec: booleanCodec };
-  if (bitCount) return getIntegerType(typeName, bitCount, columnType.includes('unsigned'));
+  if (/^(?:tinyint|bit)\(1\)/.test(columnType) && !isKey) {
+    return {
+      dataType: 'bool',
+      codec: typeName === 'bit' ? castToUnsigned(booleanCodec) : booleanCodec,
+    };
+  }
+  if (bitCount) return getIntegerType(bitCount, columnType.includes('unsigned'));
   if (GEOMETRY_TYPE_PATTERN.test(typeName)) return { dataType: 'string', codec: geometryCodec };
   if (/blob|binary/.test(typeName)) {
     return { dataType: isKey || size <= MAX_HEX_BYTES ? 'string' : 'blob', codec: hexCodec };
   }
   switch (typeName) {
     case 'bit':
-      return getIntegerType(typeName, size, true);
+      return getIntegerType(size, true);
     case 'decimal': {
       const codec = createDecimalCodec(size, scale ?? 0);
       return {

@@ -15,10 +15,22 @@ const TABLES_QUERY = `
   from information_schema.tables t left join information_schema.engines e on e.engine = t.engine
   where t.table_schema = database() and t.table_type <> 'SEQUENCE' order by t.table_name`;
 
-/** MariaDB reports the absence of a default as the text NULL. */
+/**
+ * Over information_schema.columns. MariaDB reports a default as SQL, and its absence as NULL.
+ * MySQL reports a constant unquoted, and an expression with a backslash before each quote.
+ */
+export const MYSQL_DEFAULT_EXPRESSION = `case
+  when column_default is null then null
+  when version() like '%MariaDB%' then nullif(column_default, 'NULL')
+  when extra like '%DEFAULT_GENERATED%'
+    then replace(column_default, concat(char(92 using utf8mb4), ''''), '''')
+  else quote(column_default) end`;
+
+export const MYSQL_IS_GENERATED = "extra regexp 'auto_increment|(VIRTUAL|STORED) GENERATED'";
+
 const COLUMNS_QUERY = `
-  select table_name, column_name, column_type, is_nullable = 'YES', column_default <> 'NULL',
-    extra regexp 'auto_increment|(VIRTUAL|STORED) GENERATED'
+  select table_name, column_name, column_type, is_nullable = 'YES', ${MYSQL_DEFAULT_EXPRESSION},
+    ${MYSQL_IS_GENERATED}
   from information_schema.columns where table_schema = database() order by ordinal_position`;
 
 /** Primary keys, unique indexes and foreign keys. */
@@ -48,7 +60,7 @@ export async function readMysqlTables(connection: SqlConnection): Promise<SqlTab
     'name',
     'type',
     'isNullable',
-    'hasDefault',
+    'defaultExpression',
     'isGenerated',
   ]);
   const constraintRows = await selectMetadata(connection, CONSTRAINTS_QUERY, [
@@ -71,7 +83,8 @@ export async function readMysqlTables(connection: SqlConnection): Promise<SqlTab
         name: row.name,
         nativeType: row.type,
         isNullable: row.isNullable === '1',
-        hasDefault: row.hasDefault === '1' || row.isGenerated === '1',
+        defaultExpression: row.defaultExpression,
+        hasDefault: row.defaultExpression !== '' || row.isGenerated === '1',
         isGenerated: row.isGenerated === '1',
       };
       return createColumn(attributes, getMysqlColumnType(row.type, keyNames.includes(row.name)));

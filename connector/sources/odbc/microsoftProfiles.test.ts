@@ -99,6 +99,18 @@ describe('classifyOdbcError', () => {
       'The UPDATE statement conflicted with the CHECK constraint "ck".',
       { code: 'value_invalid' },
     ],
+    [
+      SQL_SERVER,
+      2628,
+      "String or binary data would be truncated in table 'db.dbo.t', column 'name'. Truncated value: 'secret'.",
+      { code: 'value_too_long', column: 'name' },
+    ],
+    [
+      ACCESS,
+      -1605,
+      'インデックス、主キー、またはリレーションシップで値が重複しています。',
+      { code: 'duplicate_value' },
+    ],
     [SQL_SERVER, 1222, 'Lock request time out period exceeded.', { code: 'source_unavailable' }],
     [
       ACCESS,

@@ -44,16 +44,30 @@ function ignoreRefusal(error: unknown): undefined {
   if (!(error instanceof DriverError) || error.code === 'source_unavailable') throw error;
 }
 
-export function sortByOrdinal<Row extends { ordinal: string }>(rows: Row[]): Row[] {
-  return rows.toSorted((left, right) => Number(left.ordinal) - Number(right.ordinal));
-}
+export const KEY_PART_NAMES = [
+  'schema',
+  'table',
+  'constraint',
+  'type',
+  'column',
+  'ordinal',
+  'referencedSchema',
+  'referencedTable',
+  'referencedColumn',
+] as const;
 
-export async function readTableKeys(connection: SqlConnection, table: TableName) {
+/** One column of a primary key (`type` p), a unique index (u) or a foreign key (f). */
+export type KeyPart = Record<(typeof KEY_PART_NAMES)[number], string>;
+
+export async function readKeyParts(
+  connection: SqlConnection,
+  table: TableName,
+): Promise<KeyPart[]> {
   const statistics = await callCatalog(connection, 'uniqueIndexes', table).catch(ignoreRefusal);
   const indexRows = statistics?.filter((row) => row.index !== '') ?? [];
   const indexes = groupItems(indexRows, (row) => row.index);
   // The Access driver has no SQLPrimaryKeys. Access names that index PrimaryKey; DDL may not.
-  const keyRows: { column: string; ordinal: string }[] =
+  const keyRows: CatalogRow<'primaryKeys'>[] =
     (await callCatalog(connection, 'primaryKeys', table).catch(ignoreRefusal)) ??
     indexes.get('PrimaryKey') ??
     [...indexes.values()][0] ??
@@ -62,13 +76,14 @@ export async function readTableKeys(connection: SqlConnection, table: TableName)
   let constraintCount = 0;
   const foreignKeyParts = (foreignKeyRows ?? []).map((row) => {
     if (row.ordinal === '1') constraintCount += 1;
-    return { ...row, constraint: row.name || String(constraintCount) };
+    return { ...row, type: 'f', constraint: row.name || String(constraintCount) };
   });
-  return {
-    primaryKey: sortByOrdinal(keyRows).map((row) => row.column),
-    foreignKeyParts: sortByOrdinal(foreignKeyParts),
-    indexRows,
-  };
+  const noReference = { referencedSchema: '', referencedTable: '', referencedColumn: '' };
+  return [
+    ...keyRows.map((row) => ({ ...row, ...noReference, type: 'p', constraint: 'PRIMARY' })),
+    ...indexRows.map((row) => ({ ...row, ...noReference, type: 'u', constraint: row.index })),
+    ...foreignKeyParts,
+  ];
 }
 
 /** One flag for each column of the table that `identifier` names, in order. */

@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
-
 import { instantCodec } from '../postgres/postgresColumnTypes';
 import {
   booleanCodec,
   createDecimalCodec,
   createIntegerCodec,
+  decodeDatetime,
   decodeNumber,
   floatCodec,
   hexCodec,
@@ -42,19 +41,13 @@ const MAX_SHORT_TEXT_LENGTH = 4_000;
 
 /** SQL Server writes a space before the offset. */
 const offsetTimestampCodec: ColumnCodec = {
-  decode: (storedValue) => instantCodec.decode(String(storedValue).replace(/ (?=[+-])/, '')),
+  decode: (storedValue) =>
+    decodeDatetime(instantCodec.decode(String(storedValue).replace(/ (?=[+-])/, ''))),
   encode: (text) =>
     text
       .replace('T', ' ')
       .replace(/Z$/, '+00:00')
       .replace(/[+-]\d\d:\d\d$/, ' $&'),
-};
-
-/** PostgreSQL's driver drops the offset of a timestamptz, in both directions. */
-const castInstantCodec: ColumnCodec = {
-  ...instantCodec,
-  wrapColumn: (reference) => sql`cast(${reference} as text)`,
-  wrapParameter: (parameter) => sql`cast(cast(${parameter} as text) as timestamptz)`,
 };
 
 /** SQL Server spells the double 0.1 with 17 digits. */
@@ -114,11 +107,12 @@ function getFixedType({ code, size, scale, name }: OdbcType): ColumnType | undef
   }
 }
 
-export function getOdbcColumnType(type: OdbcType, isKey: boolean): OdbcColumnType {
-  if (type.name === 'timestamptz') {
-    const parameterType = bindAs(SqlType.wideVarchar);
-    return { dataType: 'datetime', hasOffset: true, codec: castInstantCodec, parameterType };
-  }
+export function getOdbcColumnType(
+  type: OdbcType,
+  isKey: boolean,
+  nativeType?: ColumnType,
+): OdbcColumnType {
+  if (nativeType) return { ...nativeType, parameterType: bindAs(SqlType.wideVarchar) };
   if (BINARY_TYPES.includes(type.code)) {
     const isShort =
       /binary|timestamp/i.test(type.name) && type.size > 0 && type.size <= MAX_HEX_BYTES;

@@ -1,9 +1,18 @@
 import { sql } from 'kysely';
 
+import { getMysqlColumnType } from '../mysql/mysqlColumnTypes';
 import { MYSQL_SESSION_SETUP } from '../mysql/mysqlSessionSetup';
-import type { SqlDialect, SqlTable } from '../sql/SqlDialect';
+import { instantCodec, MONEY_TYPE } from '../postgres/postgresColumnTypes';
+import type { ColumnCodec, ColumnType, SqlDialect, SqlTable } from '../sql/SqlDialect';
 import { LOCK_TIMEOUT_MS } from '../sql/timeouts';
 import type { Dbms } from './identifyDbms';
+import {
+  MYSQL_SCHEMA_QUERIES,
+  POSTGRES_SCHEMA_QUERIES,
+  type SchemaQueries,
+  SQL_SERVER_SCHEMA_QUERIES,
+  SQLITE_SCHEMA_QUERIES,
+} from './schemaQueries';
 
 /** What ODBC does not standardize about a DBMS. */
 export interface OdbcProfile {
@@ -20,11 +29,9 @@ export interface OdbcProfile {
   connectionAttributes?: string;
   setupStatements: string[];
   defaultSchemaQuery?: string;
-  /**
-   * Corrects what the driver's catalog functions misreport. Returns a column's schema, table and
-   * name, whether it is generated (1), and optionally its declared type and primary key ordinal.
-   */
-  columnDetailsQuery?: string;
+  schemaQueries?: SchemaQueries;
+  /** For a type that the driver converts wrongly. Its values are exchanged as text. */
+  getNativeType?(typeName: string, isKey: boolean): ColumnType | undefined;
   /** Returns the names of tables that cannot be rolled back. */
   readOnlyTablesQuery?: string;
   returning?: SqlTable['returning'];
@@ -40,6 +47,26 @@ const STANDARD_DIALECT: OdbcProfile['dialect'] = {
 
 const FILE_CONNECTION_LIMITS = { read: 2, filter: 1, search: 1, write: 1 };
 
+/** PostgreSQL's driver drops the offset of a timestamptz, in both directions. */
+const castInstantCodec: ColumnCodec = {
+  ...instantCodec,
+  wrapColumn: (reference) => sql`cast(${reference} as text)`,
+  wrapParameter: (parameter) => sql`cast(cast(${parameter} as text) as timestamptz)`,
+};
+
+const POSTGRES_NATIVE_TYPES = new Map<string, ColumnType>([
+  ['timestamptz', { dataType: 'datetime', hasOffset: true, codec: castInstantCodec }],
+  ['money', MONEY_TYPE],
+]);
+
+/** An enum key is compared by its ordinal, which cannot be passed as text. */
+function getMysqlNativeType(typeName: string, isKey: boolean): ColumnType | undefined {
+  const isMisread =
+    /^(?:bit|timestamp)\b|^\w*int\b.* zerofill$/.test(typeName) ||
+    (typeName.startsWith('enum(') && !isKey);
+  return isMisread ? getMysqlColumnType(typeName, isKey) : undefined;
+}
+
 export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
   sqlServer: {
     dialect: {
@@ -51,8 +78,7 @@ export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
     },
     setupStatements: [`set lock_timeout ${LOCK_TIMEOUT_MS}`],
     defaultSchemaQuery: 'select schema_name()',
-    columnDetailsQuery: `select object_schema_name(object_id), object_name(object_id), name, 1
-      from sys.columns where is_computed = 1 or type_name(system_type_id) = 'timestamp'`,
+    schemaQueries: SQL_SERVER_SCHEMA_QUERIES,
   },
   access: {
     dialect: {
@@ -70,10 +96,8 @@ export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
     connectionAttributes: 'LFConversion=0',
     setupStatements: [`set lock_timeout = ${LOCK_TIMEOUT_MS}`],
     defaultSchemaQuery: 'select current_schema()',
-    columnDetailsQuery: `select table_schema, table_name, column_name,
-        cast(is_identity = 'YES' or is_generated = 'ALWAYS' as integer),
-        case when data_type = 'numeric' and numeric_precision is null then 'unconstrained' end
-      from information_schema.columns where table_schema !~ '^(pg_|information_schema)'`,
+    schemaQueries: POSTGRES_SCHEMA_QUERIES,
+    getNativeType: (typeName) => POSTGRES_NATIVE_TYPES.get(typeName),
     returning: { insert: 'key', update: 'key' },
   },
   mysql: {
@@ -83,14 +107,8 @@ export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
       identityQuery: { sql: 'select last_insert_id()', isInSameBatch: false },
     },
     setupStatements: [MYSQL_SESSION_SETUP],
-    columnDetailsQuery: `select '', c.table_name, c.column_name,
-        c.extra regexp '(VIRTUAL|STORED) GENERATED', c.column_type, k.ordinal_position
-      from information_schema.columns c left join (
-        select distinct table_name, column_name, ordinal_position
-        from information_schema.key_column_usage
-        where table_schema = database() and constraint_name = 'PRIMARY'
-      ) k on k.table_name = c.table_name and k.column_name = c.column_name
-      where c.table_schema = database()`,
+    schemaQueries: MYSQL_SCHEMA_QUERIES,
+    getNativeType: getMysqlNativeType,
     readOnlyTablesQuery: `select table_name from information_schema.tables
       where table_schema = database()
         and engine in (select engine from information_schema.engines where transactions = 'NO')`,
@@ -105,9 +123,7 @@ export const ODBC_PROFILES: Record<Dbms, OdbcProfile> = {
     },
     connectionAttributes: `NoCreat=1;SyncPragma=FULL;Timeout=${LOCK_TIMEOUT_MS}`,
     setupStatements: ['pragma foreign_keys = on'],
-    columnDetailsQuery: `select '', t.name, c.name,
-        c.pk and not exists (select 1 from pragma_index_list(t.name) where origin = 'pk'), c.type, c.pk
-      from sqlite_master t, pragma_table_info(t.name) c where t.type = 'table'`,
+    schemaQueries: SQLITE_SCHEMA_QUERIES,
   },
   other: {
     dialect: { ...STANDARD_DIALECT, limitSyntax: 'fetch', lockSyntax: 'update' },

@@ -29,6 +29,13 @@ async function expectRoundTrip(engine: string, valueByType: Record<string, unkno
   expect((await items.readRow('1')).values).toEqual(values);
 }
 
+function openSourceWithoutProfile(database) {
+  const connectionString = getOdbcSourceText(database).replace('odbc:', '');
+  const source = new SqlSource(async () => createOdbcDialect(connectionString, 'Unknown', '"'));
+  onTestFinished(() => source.close());
+  return source;
+}
+
 async function listTables(sourceText: string) {
   const source = await openSource(sourceText);
   onTestFinished(() => source.close());
@@ -45,6 +52,7 @@ describe.skipIf(!process.env.TEST_ODBC_POSTGRES_DRIVER)('ODBC (TEST_ODBC_POSTGRE
       'double precision': '0.30000000000000004',
       timestamp: '2027-03-14T02:30:00.123456',
       uuid: '0B9F1C52-6F1E-4C0A-9D55-1A2B3C4D5E6F',
+      money: '1234.50',
       json: '{"n": 1.10}',
       time: '02:30:00',
     }));
@@ -68,14 +76,27 @@ describe.skipIf(!process.env.TEST_ODBC_POSTGRES_DRIVER)('ODBC (TEST_ODBC_POSTGRE
     expect((await getClient('stock.items').insertRow({ id: '1' })).key).toEqual(['1']);
   });
 
+  it('finds the same keys by catalog functions as by its schema queries', async () => {
+    const { database, tables } = await openItems(
+      'postgres',
+      `create table items (b serial, a int, primary key (a, b));
+      create table parts (id serial primary key, x int, y int, foreign key (y, x) references items)`,
+    );
+    const getKeys = ({ primaryKey, foreignKeys, columns }) => [
+      primaryKey,
+      foreignKeys.map((key) => [key.columns, key.referencedColumns]),
+      columns.map((column) => column.isGenerated),
+    ];
+    const tablesWithoutProfile = await openSourceWithoutProfile(database).listTables();
+    expect(tablesWithoutProfile.map(getKeys)).toEqual(tables.map(getKeys));
+  });
+
   it('locks a row by a no-op UPDATE in a DBMS without a profile', async () => {
     const { database } = await openItems(
       'postgres',
       "create table items (id int primary key, name text); insert into items values (1, 'Bolt')",
     );
-    const connectionString = getOdbcSourceText(database).replace('odbc:', '');
-    const source = new SqlSource(async () => createOdbcDialect(connectionString, 'Unknown', '"'));
-    onTestFinished(() => source.close());
+    const source = openSourceWithoutProfile(database);
     const { selection } = createTableClient(source, 'public.items', ['id'], ['name']);
     await source.runTransaction(async (transaction) => {
       expect(await transaction.lockRows(selection, { key: ['1'], limit: 1 })).toHaveLength(1);
@@ -92,6 +113,10 @@ describe.skipIf(!process.env.TEST_ODBC_MYSQL_DRIVER)('ODBC (TEST_ODBC_MYSQL_DRIV
       'decimal(5,2)': '-123.45',
       'bigint unsigned': '18446744073709551615',
       'datetime(6)': '2027-03-14T02:30:00.123456',
+      'bit(1)': true,
+      'bit(8)': '5',
+      'int zerofill': '42',
+      'timestamp(3)': '2027-03-14T02:30:00.25Z',
       'binary(2)': '00ff',
       "enum('a','b')": 'b',
     }));
@@ -104,6 +129,16 @@ describe.skipIf(!process.env.TEST_ODBC_MYSQL_DRIVER)('ODBC (TEST_ODBC_MYSQL_DRIV
 
 describe.skipIf(!process.env.TEST_ODBC_SQLITE_DRIVER)('ODBC (TEST_ODBC_SQLITE_DRIVER)', () => {
   it('round-trips long text', () => expectRoundTrip('sqlite', { text: LONG_TEXT }));
+
+  it('resolves a foreign key that omits its columns and respells its table', async () => {
+    const { getTable } = await openItems(
+      'sqlite',
+      'create table Orders (no text primary key); create table items (order_no references ORDERS)',
+    );
+    expect(getTable('items').foreignKeys).toEqual([
+      { columns: ['order_no'], referencedTable: 'Orders', referencedColumns: ['no'] },
+    ]);
+  });
 
   it('does not create a missing file', async () => {
     const { database } = await openItems('sqlite', 'create table items (id int)');

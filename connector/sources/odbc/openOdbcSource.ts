@@ -8,6 +8,7 @@ import type { SqlConnection } from '../sql/SqlConnection';
 import type { SqlDialect } from '../sql/SqlDialect';
 import { SqlSource } from '../sql/SqlSource';
 import { WorkerConnection } from '../workers/WorkerConnection';
+import { addAccessRelationships } from './addAccessRelationships';
 import { identifyDbms } from './identifyDbms';
 import { ODBC_PROFILES, type OdbcProfile } from './odbcProfiles';
 import { parseConnectionString } from './parseConnectionString';
@@ -77,15 +78,23 @@ export function createOdbcDialect(
   };
 }
 
+function findAttribute(connectionString: string, lowerCaseName: string): string | undefined {
+  return parseConnectionString(connectionString).find(
+    ({ name }) => name.toLowerCase() === lowerCaseName,
+  )?.value;
+}
+
 async function loadDialect(connectionString: string): Promise<SqlDialect> {
   // Until the DBMS names itself, the driver's name tells which attributes it needs.
-  const driver = parseConnectionString(connectionString).find(({ name }) => /^driver$/i.test(name));
-  const { connectionAttributes } = ODBC_PROFILES[identifyDbms(driver?.value ?? '')];
+  const driver = findAttribute(connectionString, 'driver');
+  const { connectionAttributes } = ODBC_PROFILES[identifyDbms(driver ?? '')];
   const connection = await connect(connectionString, { connectionAttributes });
   const request = connection.execute({ sql: 'info', isCatalogCall: true });
   const { rows } = await enforceTimeout(connection, request).finally(() => connection.close());
   const [dbmsName = '', quote = ''] = rows[0]?.map(String) ?? [];
-  return createOdbcDialect(connectionString, dbmsName, quote.trim() || '"');
+  const dialect = createOdbcDialect(connectionString, dbmsName, quote.trim() || '"');
+  const accessPath = identifyDbms(dbmsName) === 'access' && findAttribute(connectionString, 'dbq');
+  return accessPath ? addAccessRelationships(dialect, accessPath) : dialect;
 }
 
 export function openOdbcSource(connectionString: string): Source {

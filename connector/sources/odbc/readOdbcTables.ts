@@ -10,9 +10,10 @@ import { mapSqliteConstraints } from '../sqlite/classifySqliteError';
 import {
   callCatalog,
   type CatalogRow,
+  KEY_PART_NAMES,
+  type KeyPart,
   readAutoIncrementFlags,
-  readTableKeys,
-  sortByOrdinal,
+  readKeyParts,
   type TableName,
 } from './odbcCatalog';
 import { getOdbcColumnType } from './odbcColumnTypes';
@@ -20,7 +21,14 @@ import type { OdbcProfile } from './odbcProfiles';
 
 const SYSTEM_SCHEMA_PATTERN = /^(?:information_schema|sys|pg_.*)$/i;
 const SYSTEM_TABLE_PATTERN = /^(?:sqlite_|MSys|~)/;
-const DETAIL_NAMES = ['schema', 'table', 'name', 'isGenerated', 'typeName', 'ordinal'] as const;
+const DETAIL_NAMES = [
+  'schema',
+  'table',
+  'name',
+  'isGenerated',
+  'defaultExpression',
+  'typeName',
+] as const;
 
 type ColumnDetails = Record<(typeof DETAIL_NAMES)[number], string>;
 
@@ -33,6 +41,7 @@ interface SchemaContext {
   readOnlyTables: string[];
   columnsByTable: Map<string, CatalogRow<'columns'>[]>;
   detailsByTable: Map<string, ColumnDetails[]>;
+  keyPartsByTable: Map<string, KeyPart[]>;
 }
 
 const getTableId = ({ schema, table }: TableName) => `${schema}\0${table}`;
@@ -42,6 +51,7 @@ function qualifyName({ defaultSchema }: SchemaContext, schema: string, table: st
 }
 
 function createOdbcColumn(
+  { profile }: SchemaContext,
   row: CatalogRow<'columns'>,
   details: ColumnDetails | undefined,
   flags: { isAutoIncrement?: boolean; isPrimaryKey: boolean; isForeignKey: boolean },
@@ -59,28 +69,46 @@ function createOdbcColumn(
     isNullable: row.isNullable !== '0' && !flags.isPrimaryKey,
     hasDefault: isGenerated || !['', 'NULL'].includes(row.defaultValue),
     isGenerated,
+    defaultExpression: details?.defaultExpression,
   };
-  return createColumn(
-    attributes,
-    getOdbcColumnType(type, flags.isPrimaryKey || flags.isForeignKey),
-  );
+  const isKey = flags.isPrimaryKey || flags.isForeignKey;
+  const nativeType = profile.getNativeType?.(type.name, isKey);
+  return createColumn(attributes, getOdbcColumnType(type, isKey, nativeType));
+}
+
+/** Without `schemaQueries`, each table costs four calls to the driver. */
+async function readTableKeys(
+  { connection, profile, quoteName, keyPartsByTable }: SchemaContext,
+  tableName: TableName,
+): Promise<{ keyParts: KeyPart[]; autoIncrementFlags: boolean[] }> {
+  if (profile.schemaQueries) {
+    return { keyParts: keyPartsByTable.get(getTableId(tableName)) ?? [], autoIncrementFlags: [] };
+  }
+  const identifier = [tableName.schema, tableName.table].filter(Boolean).map(quoteName).join('.');
+  return {
+    keyParts: await readKeyParts(connection, tableName),
+    autoIncrementFlags: await readAutoIncrementFlags(connection, identifier),
+  };
 }
 
 async function readTable(context: SchemaContext, row: CatalogRow<'tables'>): Promise<SqlTable> {
-  const { connection } = context;
   const details = context.detailsByTable.get(getTableId(row)) ?? [];
   const columnRows = context.columnsByTable.get(getTableId(row)) ?? [];
-  const { foreignKeyParts, indexRows, ...keys } = await readTableKeys(connection, row);
-  const keyDetails = sortByOrdinal(details.filter(({ ordinal }) => Number(ordinal) > 0));
-  const primaryKey = keyDetails.length > 0 ? keyDetails.map(({ name }) => name) : keys.primaryKey;
-  const identifier = [row.schema, row.table].filter(Boolean).map(context.quoteName).join('.');
-  const autoIncrementFlags = await readAutoIncrementFlags(connection, identifier);
+  const { keyParts, autoIncrementFlags } = await readTableKeys(context, row);
+  const sortedParts = keyParts.toSorted(
+    (left, right) =>
+      left.constraint.localeCompare(right.constraint) ||
+      Number(left.ordinal) - Number(right.ordinal),
+  );
+  const primaryKey = sortedParts.filter(({ type }) => type === 'p').map(({ column }) => column);
+  const foreignKeyParts = sortedParts.filter(({ type }) => type === 'f');
   return {
     name: qualifyName(context, row.schema, row.table),
     schemaName: row.schema || undefined,
     localName: row.table,
     columns: columnRows.map((column, index) =>
       createOdbcColumn(
+        context,
         column,
         details.find(({ name }) => name === column.name),
         {
@@ -99,7 +127,7 @@ async function readTable(context: SchemaContext, row: CatalogRow<'tables'>): Pro
     ),
     isReadOnly: row.type === 'VIEW' || context.readOnlyTables.includes(row.table),
     columnByConstraint: new Map([
-      ...indexRows.map(({ index, column }) => [index, column] as const),
+      ...sortedParts.map(({ constraint, column }) => [constraint, column] as const),
       ...mapSqliteConstraints(
         row.table,
         columnRows.map(({ name }) => name),
@@ -130,7 +158,8 @@ export async function readOdbcTables(
   }
   const [defaultSchema] = await selectOptional(profile.defaultSchemaQuery, ['name']);
   const readOnlyTables = await selectOptional(profile.readOnlyTablesQuery, ['name']);
-  const details = await selectOptional(profile.columnDetailsQuery, [...DETAIL_NAMES]);
+  const details = await selectOptional(profile.schemaQueries?.columns, [...DETAIL_NAMES]);
+  const keyParts = await selectOptional(profile.schemaQueries?.keys, [...KEY_PART_NAMES]);
   const context: SchemaContext = {
     connection,
     profile,
@@ -139,6 +168,7 @@ export async function readOdbcTables(
     readOnlyTables: readOnlyTables.map(({ name }) => name),
     columnsByTable: groupItems(columnRows.flat(), getTableId),
     detailsByTable: groupItems(details, getTableId),
+    keyPartsByTable: groupItems(keyParts, getTableId),
   };
   const readableRows = tableRows.filter((row) => context.columnsByTable.has(getTableId(row)));
   return Promise.all(readableRows.map((row) => readTable(context, row)));

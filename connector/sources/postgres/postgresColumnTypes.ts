@@ -5,7 +5,6 @@ import {
   createDecimalCodec,
   createEnumCodec,
   createIntegerCodec,
-  decodeDatetime,
   decodeText,
   floatCodec,
   hexCodec,
@@ -15,6 +14,7 @@ import type { ColumnCodec, ColumnType } from '../sql/SqlDialect';
 
 /** A type modifier includes the length of the varlena header. */
 const MODIFIER_OFFSET = 4;
+const WHOLE_HOUR_OFFSET_PATTERN = /[+-]\d\d$/;
 const UUID_PATTERN = /^\{?(?:[\da-f]{4}-?){8}\}?$/i;
 
 /** With DateStyle ISO, only the separator differs from the canonical form. */
@@ -23,14 +23,14 @@ const timestampCodec: ColumnCodec = {
   decode: (storedValue) => decodeText(storedValue).replace(' ', 'T'),
 };
 
+/** An offset of whole hours has no minutes: +02. */
 export const instantCodec: ColumnCodec = {
   ...textCodec,
-  decode: (storedValue) =>
-    decodeDatetime(
-      decodeText(storedValue)
-        .replace(/\+00$/, 'Z')
-        .replace(/[+-]\d\d$/, '$&:00'),
-    ),
+  decode(storedValue) {
+    const text = decodeText(storedValue).replace(' ', 'T');
+    if (text.endsWith('+00')) return `${text.slice(0, -'+00'.length)}Z`;
+    return WHOLE_HOUR_OFFSET_PATTERN.test(text) ? `${text}:00` : text;
+  },
 };
 
 /** CHAR(n) pads its values with spaces that no comparison sees. */
@@ -51,13 +51,15 @@ const moneyCodec: ColumnCodec = {
   wrapParameter: (parameter) => sql`${parameter}::numeric::money`,
 };
 
+export const MONEY_TYPE: ColumnType = { dataType: 'decimal', scale: 2, codec: moneyCodec };
+
 const FIXED_TYPES: Record<string, ColumnType> = {
   int2: { dataType: 'int', codec: createIntegerCodec(16), typeFamily: 'number' },
   int4: { dataType: 'int', codec: createIntegerCodec(32), typeFamily: 'number' },
   int8: { dataType: 'int', codec: createIntegerCodec(64), typeFamily: 'number' },
   float4: { dataType: 'decimal', codec: floatCodec, typeFamily: 'number' },
   float8: { dataType: 'decimal', codec: floatCodec, typeFamily: 'number' },
-  money: { dataType: 'decimal', scale: 2, codec: moneyCodec },
+  money: MONEY_TYPE,
   bool: { dataType: 'bool', codec: booleanCodec },
   date: { dataType: 'date', codec: textCodec },
   timestamp: { dataType: 'datetime', hasOffset: false, codec: timestampCodec },

@@ -29,12 +29,41 @@ describe.skipIf(!process.env.TEST_POSTGRES_URL)('PostgreSQL source (TEST_POSTGRE
     return { ...fixture, items: fixture.getClient('items') };
   }
 
+  it("names the column whose domain's check fails", async () => {
+    const { items } = await openItems(
+      'create domain positive as int check (value > 0); create table items (id int primary key, qty positive)',
+    );
+    await expect(items.insertRow({ id: '1', qty: '-1' })).rejects.toMatchObject({ column: 'qty' });
+  });
+
   it('round-trips every other type as text', async () => {
     const columns = Object.keys(VALUE_BY_TYPE).map((type) => `"${type}" ${type}`);
     const { items } = await openItems(`create table items (id serial primary key, ${columns})`);
     await items.insertRow(VALUE_BY_TYPE);
     expect((await items.readRow('1')).values).toEqual({ id: '1', ...VALUE_BY_TYPE });
     expect(await items.searchKeys('192.0', ...Object.keys(VALUE_BY_TYPE))).toEqual(['1']);
+  });
+
+  it('forwards as JSON the same values that it decodes', async () => {
+    const values = {
+      ...VALUE_BY_TYPE,
+      text: 'a "quoted" \\ line\nwith 東京 😀',
+      'varchar(8)': null,
+      bigint: '9007199254740993',
+      'numeric(5,2)': '-0.50',
+      boolean: false,
+      date: '2027-03-14',
+    };
+    const columns = Object.keys(values);
+    const definitions = columns.map((type) => `"${type}" ${type}`);
+    const { source, items } = await openItems(
+      `create table items (id serial primary key, ${definitions})`,
+    );
+    const { rowVersion } = await items.insertRow(values);
+    const selection = { table: 'items', keyColumns: ['id'], columns, lookups: [] };
+    const [row] = await source.readRows({ ...selection, forwardedColumns: columns }, { limit: 1 });
+    expect({ ...row.values, ...JSON.parse(row.valuesJson) }).toEqual(values);
+    expect(row.rowVersion).toBe(rowVersion);
   });
 
   it('names the column whose type refuses a text', async () => {

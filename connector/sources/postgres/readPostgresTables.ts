@@ -45,7 +45,8 @@ const COLUMNS_QUERY = `
       from pg_enum e where e.enumtypid = b.oid) end,
     a.attnotnull or r.is_required,
     a.atthasdef or r.has_default or a.attidentity <> '',
-    a.attidentity <> '' or a.attgenerated <> '' or pg_get_expr(f.adbin, f.adrelid) ~ '^nextval\\('
+    a.attidentity <> '' or a.attgenerated <> '' or pg_get_expr(f.adbin, f.adrelid) ~ '^nextval\\(',
+    pg_get_expr(f.adbin, f.adrelid)
   from (${VISIBLE_TABLES}) t
   join pg_attribute a on a.attrelid = t.oid and a.attnum > 0 and not a.attisdropped
   join resolved r on r.oid = a.atttypid
@@ -54,7 +55,7 @@ const COLUMNS_QUERY = `
   where has_column_privilege(a.attrelid, a.attnum, 'select')
   order by a.attrelid, a.attnum`;
 
-/** Primary keys, foreign keys, checks of one column, and unique indexes. */
+/** Primary keys, foreign keys, checks of one column or of its domain, and unique indexes. */
 const CONSTRAINTS_QUERY = `
   select c.conrelid, c.conname, c.contype, a.attname, parent.name, r.attname, k.ordinal
   from pg_constraint c
@@ -68,6 +69,10 @@ const CONSTRAINTS_QUERY = `
   from pg_index i join pg_class x on x.oid = i.indexrelid
   join pg_attribute a on a.attrelid = i.indrelid and a.attnum = i.indkey[i.indnkeyatts - 1]
   where i.indisunique and not i.indisprimary
+  union all
+  select a.attrelid, c.conname, 'c', min(a.attname::text), null, null, 0
+  from pg_constraint c join pg_attribute a on a.atttypid = c.contypid and not a.attisdropped
+  where c.contypid <> 0 group by 1, 2 having count(*) = 1
   order by 1, 2, 7`;
 
 export async function readPostgresTables(connection: SqlConnection): Promise<SqlTable[]> {
@@ -90,6 +95,7 @@ export async function readPostgresTables(connection: SqlConnection): Promise<Sql
     'isRequired',
     'hasDefault',
     'isGenerated',
+    'defaultExpression',
   ]);
   const constraintRows = await selectMetadata(connection, CONSTRAINTS_QUERY, [
     'tableId',
@@ -110,6 +116,7 @@ export async function readPostgresTables(connection: SqlConnection): Promise<Sql
         name: row.name,
         nativeType: `${row.typeName} ${row.typeModifier}`,
         isNullable: row.isRequired !== 't',
+        defaultExpression: row.defaultExpression,
         hasDefault: row.hasDefault === 't',
         isGenerated: row.isGenerated === 't',
       };

@@ -18,6 +18,7 @@ import { compileRowSelect } from './readStatements';
 import { decodeKey, decodeRow } from './rowLayout';
 import type { SqlConnection, SqlResult, SqlValue } from './SqlConnection';
 import {
+  compileDefaultSelect,
   compileDelete,
   compileLockingUpdate,
   compileWrite,
@@ -94,13 +95,30 @@ export class SqlTransaction implements SourceTransaction {
 
   private async writeNewRow(rowSelection: RowSelection, values: WriteValues): Promise<SourceRow> {
     const selection = this.beginStep({ operation: 'insert', selection: rowSelection, values });
-    const suppliedEntries = Object.entries(values).filter(
+    const isReturning = getReturningMode(selection, 'insert') !== undefined;
+    const rowValues = isReturning ? values : await this.addKeyDefaults(selection, values);
+    const suppliedEntries = Object.entries(rowValues).filter(
       ([name, value]) => value !== null || !findColumn(selection.table, name).schema.isGenerated,
     );
     const { rows } = await this.executeWrite(selection, 'insert', suppliedEntries);
-    if (getReturningMode(selection, 'insert'))
-      return this.getReturnedRow(selection, 'insert', rows);
-    return this.readOneRow(selection, await this.getInsertedKey(selection, values, rows));
+    if (isReturning) return this.getReturnedRow(selection, 'insert', rows);
+    return this.readOneRow(selection, await this.getInsertedKey(selection, rowValues, rows));
+  }
+
+  /** Without RETURNING, a key from a default such as `uuid()` is known only if evaluated first. */
+  private async addKeyDefaults(
+    selection: ResolvedSelection,
+    values: WriteValues,
+  ): Promise<WriteValues> {
+    const rowValues = { ...values };
+    for (const column of selection.keyColumns) {
+      const { name, isGenerated } = column.schema;
+      if (Object.hasOwn(values, name) || isGenerated || !column.defaultExpression) continue;
+      const { rows } = await this.execute(compileDefaultSelect(selection, column), {});
+      const storedValue = rows[0]?.[0] ?? null;
+      rowValues[name] = storedValue === null ? null : column.codec.decode(storedValue);
+    }
+    return rowValues;
   }
 
   private async writeChangedRow(

@@ -44,6 +44,31 @@ async function explainForeignKeyViolation(
   return createSourceError({ code: 'missing_reference', detail });
 }
 
+function isMentioned(name: string, text: string): boolean {
+  const joinWords = (words: string) =>
+    ` ${words
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N}]+/gu, ' ')
+      .trim()} `;
+  return joinWords(text).includes(joinWords(name));
+}
+
+/** The constraint's declared column, or else the one written column that its text mentions. */
+function findConstraintColumn(
+  { localName, columnByConstraint }: SqlTable,
+  constraint: string,
+  writtenNames: string[],
+): string | undefined {
+  // MySQL 8 prefixes an index with its table.
+  const localConstraint = constraint.replace(`${localName}.`, '');
+  const [mentionedName, otherName] = writtenNames.filter((name) => isMentioned(name, constraint));
+  return (
+    columnByConstraint?.get(constraint) ??
+    columnByConstraint?.get(localConstraint) ??
+    (otherName === undefined ? mentionedName : undefined)
+  );
+}
+
 /** Adds the column at fault to a failure of `step`, after its transaction has rolled back. */
 export async function explainWriteFailure(
   source: Source,
@@ -60,7 +85,9 @@ export async function explainWriteFailure(
   const namedColumn = table.columns.find(({ schema }) => schema.name === failure.column);
   const column =
     namedColumn?.schema.name ??
-    table.columnByConstraint?.get(failure.constraint ?? '') ??
+    (failure.constraint
+      ? findConstraintColumn(table, failure.constraint, writtenNames)
+      : undefined) ??
     (isValueFailure && writtenNames.length === 1 ? writtenNames[0] : undefined);
   return createSourceError({ ...failure, column });
 }

@@ -52,12 +52,19 @@ export function assembleForeignKeys(parts: ForeignKeyPart[] = []): ForeignKey[] 
   }));
 }
 
-type ColumnAttributes = Pick<SqlColumn, 'nativeType'> &
+type ColumnAttributes = Pick<SqlColumn, 'nativeType' | 'defaultExpression'> &
   Pick<ColumnSchema, 'name' | 'isNullable' | 'hasDefault' | 'isGenerated'>;
 
+/** Matches `true`, `1`, `'t'`, SQL Server's `((1))` and MySQL's `b'1'`. */
+const TRUE_EXPRESSION_PATTERN = /^\W*(?:b\W+)?(?:1|t|true)\W*$/i;
+
 export function createColumn(
-  { nativeType, ...attributes }: ColumnAttributes,
+  { nativeType, defaultExpression = '', ...attributes }: ColumnAttributes,
   { codec, typeFamily, parameterType, ...type }: ColumnType,
 ): SqlColumn {
-  return { schema: { ...attributes, ...type }, nativeType, codec, typeFamily, parameterType };
+  const schema: ColumnSchema = { ...attributes, ...type };
+  if (type.dataType === 'bool' && TRUE_EXPRESSION_PATTERN.test(defaultExpression)) {
+    schema.isTrueByDefault = true;
+  }
+  return { schema, nativeType, defaultExpression, codec, typeFamily, parameterType };
 }

@@ -3,7 +3,13 @@ import { sql } from 'kysely';
 import type { RowQuery } from '../Source';
 import type { ResolvedSelection } from './Catalog';
 import { type CompiledStatement, compileStatement, createParameter } from './compileStatement';
-import { buildKeyCondition, joinConditions, referenceTable, selectKeyColumns } from './fragments';
+import {
+  buildKeyCondition,
+  joinConditions,
+  referenceTable,
+  selectColumn,
+  selectKeyColumns,
+} from './fragments';
 import { buildConditions, getQueryShape } from './readStatements';
 import { buildRowResults } from './rowLayout';
 import type { Sql, SqlColumn } from './SqlDialect';
@@ -65,6 +71,15 @@ export function compileWrite(
   const shape = [operation, ...columns.map((column) => column.schema.name)];
   const buildQuery = operation === 'insert' ? buildInsert : buildUpdate;
   return compileStatement(selection, shape, () => ({ query: buildQuery(selection, columns) }));
+}
+
+export function compileDefaultSelect(
+  selection: ResolvedSelection,
+  column: SqlColumn,
+): CompiledStatement {
+  return compileStatement(selection, ['default', column.schema.name], () => ({
+    query: sql`select ${selectColumn(sql.raw(`(${column.defaultExpression})`), column)}`,
+  }));
 }
 
 export function compileDelete(selection: ResolvedSelection): CompiledStatement {

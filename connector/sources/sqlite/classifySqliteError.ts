@@ -18,7 +18,9 @@ const CODE_BY_MESSAGE: [RegExp, SourceErrorCode][] = [
 /** SQLite's own messages name tables and columns, and never quote a value. */
 export function classifySqliteError(message: string): DriverFailure {
   const code = CODE_BY_MESSAGE.find(([pattern]) => pattern.test(message))?.[1] ?? 'source_refused';
-  const constraint = /(?:NULL|UNIQUE) constraint failed: (.+?)(?: \(\d+\))?$/.exec(message)?.[1];
+  const constraint = /(?:NULL|UNIQUE|CHECK) constraint failed: (.+?)(?: \(\d+\))?$/.exec(
+    message,
+  )?.[1];
   return { code, detail: message, constraint };
 }
 

@@ -24,7 +24,7 @@ const TABLES_QUERY = `
 
 /** A primary key without an index of its own is the rowid. `hidden` is 2 or 3 when computed. */
 const COLUMNS_QUERY = `
-  select name, type, "notnull", dflt_value is not null, pk,
+  select name, type, "notnull", dflt_value, pk,
     hidden > 1 or (pk and not exists (select 1 from pragma_index_list(info.arg) where origin = 'pk'))
   from pragma_table_xinfo(?) info where hidden <> 1 order by cid`;
 
@@ -79,7 +79,7 @@ async function readTable(
   const { name, type, definition } = tableRow;
   const columnRows = nameResultColumns(
     (await connection.execute({ sql: COLUMNS_QUERY }, [name])).rows,
-    ['name', 'type', 'isRequired', 'hasDefault', 'keyOrdinal', 'isGenerated'],
+    ['name', 'type', 'isRequired', 'defaultExpression', 'keyOrdinal', 'isGenerated'],
   );
   const foreignKeys = await readForeignKeys(connection, name);
   const primaryKey = columnRows
@@ -96,7 +96,8 @@ async function readTable(
       name: row.name,
       nativeType: `${row.type} ${columnType.dataType.startsWith('date') ? sample : ''}`,
       isNullable: row.isRequired === '0' && row.keyOrdinal === '0',
-      hasDefault: row.hasDefault === '1' || row.isGenerated === '1',
+      defaultExpression: row.defaultExpression,
+      hasDefault: row.defaultExpression !== '' || row.isGenerated === '1',
       isGenerated: row.isGenerated === '1',
     };
     return createColumn(attributes, { ...columnType, codec: addExactKeys(columnType.codec) });
