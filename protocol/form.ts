@@ -56,7 +56,10 @@ export const controlSchema = z.object({
   multiline: z.boolean().optional(),
   keyboard: z.enum(['email', 'phone', 'url']).optional(),
   scannable: z.boolean().optional().describe('Shows a scan icon inside a text control.'),
-  options: z.array(z.string()).optional(),
+  options: z
+    .array(z.string())
+    .optional()
+    .describe('For a checkbox on a text column: the stored texts of ticked and unticked.'),
   lookup: lookupSchema.optional(),
   expression: expressionSchema.optional(),
   action: z.enum(['save', 'delete', 'next', 'prev', 'scan']).optional(),

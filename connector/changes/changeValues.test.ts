@@ -47,7 +47,7 @@ describeEachEngine('a change queued before a column was dropped', (engine) => {
 describeEachEngine('a control of another type than its column', (engine) => {
   it.each([
     ['INTEGER', { type: 'checkbox', dataType: 'bool' }, true, '1'],
-    ['TEXT', { type: 'checkbox', dataType: 'bool' }, false, '0'],
+    ['TEXT', { type: 'checkbox', dataType: 'bool', options: ['Y', 'N'] }, false, 'N'],
     ['TEXT', { dataType: 'date' }, '2027-03-14', '2027-03-14'],
     ['TEXT', { dataType: 'decimal' }, '3.30', '3.30'],
     ['TIMESTAMP', { dataType: 'date' }, '2027-03-14', '2027-03-14 00:00:00'],

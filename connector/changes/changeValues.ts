@@ -117,7 +117,8 @@ export function createColumnValues(
     Object.entries(values).map(([field, value]) => {
       const column = getWritableColumn(binding, field);
       if (column.dataType === 'blob') return [field, value];
-      const columnValue = convertToColumnValue(value, column, storedValues?.[field]);
+      const booleanTexts = binding.controlsByField.get(field)?.options;
+      const columnValue = convertToColumnValue(value, column, booleanTexts);
       return [field, requireValue(field, columnValue, column)];
     }),
   );

@@ -39,7 +39,7 @@ export function checkColumn(
 
 function getAcceptedColumnTypes({ type }: ControlDesign): DataType[] {
   if (type === 'image' || type === 'signature') return ['blob'];
-  if (type === 'checkbox') return ['bool', 'int'];
+  if (type === 'checkbox') return ['bool', 'int', 'decimal', 'string'];
   if (type === 'location') return ['string'];
   return type === 'formula' ? NUMBER_STORING_TYPES : NON_BLOB_TYPES;
 }
@@ -53,11 +53,23 @@ function checkDataType(control: ControlDesign, column: ColumnSchema): DesignIssu
   return [{ path: 'dataType', message }];
 }
 
+/** A text column has no spelling of true and false of its own, and a guess would mix spellings. */
+function checkCheckboxOptions(
+  { type, options }: ControlDesign,
+  column: ColumnSchema,
+): DesignIssue[] {
+  if (type !== 'checkbox' || column.dataType !== 'string') return [];
+  if (options?.length === 2 && options[0] !== options[1]) return [];
+  const message = `a checkbox on text column "${column.name}" needs options, the stored texts of ticked and unticked, such as ["Y", "N"]`;
+  return [{ path: 'options', message }];
+}
+
 function checkField(control: ControlDesign, table: TableSchema): DesignIssue[] {
   const issues = checkColumn(table, 'field', control.field, getAcceptedColumnTypes(control));
   const column = findColumn(table, control.field);
   const hasOwnType = !['button', 'page', 'location'].includes(control.type);
-  return column && issues.length === 0 && hasOwnType ? checkDataType(control, column) : issues;
+  if (!column || issues.length > 0 || !hasOwnType) return issues;
+  return [...checkDataType(control, column), ...checkCheckboxOptions(control, column)];
 }
 
 function checkCopiedField(table: TableSchema, path: string, field: string): DesignIssue[] {
@@ -99,7 +111,7 @@ export function checkColumns(
   table: TableSchema,
   tables: TablesByName,
 ): DesignIssue[] {
-  const stampTypes: DataType[] = ['datetime', 'date', 'string'];
+  const stampTypes: DataType[] = ['datetime', 'date', 'string', 'int'];
   return [
     ...checkColumn(table, 'updatedAtField', design.updatedAtField, stampTypes),
     ...checkColumn(table, 'updatedByField', design.updatedByField, ['string']),

@@ -6,9 +6,10 @@ import { findColumn, type TablesByName } from './SourceSchema';
 
 /** By column type: the other types that a control may enforce on it. */
 const NARROWER_DATA_TYPES: Partial<Record<DataType, DataType[]>> = {
-  string: ['int', 'decimal', 'date', 'datetime'],
-  decimal: ['int'],
+  string: ['int', 'decimal', 'date', 'datetime', 'bool'],
+  decimal: ['int', 'bool'],
   int: ['bool'],
+  datetime: ['date'],
 };
 
 const DATA_TYPES_BY_CONTROL_TYPE: Partial<Record<Control['type'], DataType>> = {
@@ -24,6 +25,8 @@ export function getDeclaredDataType(control: ControlDesign): DataType | undefine
 
 export function resolveDataType(control: ControlDesign, column: ColumnSchema): DataType {
   const declaredType = control.type === 'location' ? undefined : getDeclaredDataType(control);
+  // An instant falls on different dates in different zones, so it is never narrowed.
+  if (column.hasOffset) return column.dataType;
   const isNarrower = declaredType && NARROWER_DATA_TYPES[column.dataType]?.includes(declaredType);
   return isNarrower ? declaredType : column.dataType;
 }
@@ -33,8 +36,17 @@ function getStricterLimit(...limits: (number | undefined)[]): number | undefined
   return definedLimits.length > 0 ? Math.min(...definedLimits) : undefined;
 }
 
-/** "today" becomes "now" where a design's `date` turns out to be a datetime column. */
-function resolveDefaultValue({ defaultValue }: ControlDesign, dataType: DataType) {
+function resolveOptions({ type, options, lookup }: ControlDesign, column: ColumnSchema) {
+  if (type === 'checkbox') return column.dataType === 'string' ? options : undefined;
+  const isChoice = type === 'radio' || (type === 'combo' && !lookup);
+  return options ?? (isChoice ? column.options : undefined);
+}
+
+function resolveDefaultValue(control: ControlDesign, column: ColumnSchema, dataType: DataType) {
+  const { type, defaultValue, readOnly } = control;
+  // Otherwise a new record would show an unticked checkbox, and the source would store true.
+  if (type === 'checkbox' && column.isTrueByDefault && !readOnly) return defaultValue ?? true;
+  // "today" becomes "now" where a design's `date` turns out to be an instant.
   const isToday = typeof defaultValue === 'object' && defaultValue.from === 'today';
   return isToday && dataType === 'datetime' ? { from: 'now' as const } : defaultValue;
 }
@@ -46,7 +58,6 @@ function completeControl(control: ControlDesign, table: TableSchema | undefined)
     return { ...control, dataType: getDeclaredDataType(control) ?? fallbackType };
   }
   const dataType = resolveDataType(control, column);
-  const isChoice = control.type === 'radio' || (control.type === 'combo' && !control.lookup);
   const longitudeScale = findColumn(table, control.longitudeField)?.scale;
   return {
     ...control,
@@ -55,8 +66,8 @@ function completeControl(control: ControlDesign, table: TableSchema | undefined)
     scale: getStricterLimit(control.scale, column.scale, longitudeScale),
     hasOffset: column.hasOffset ?? control.hasOffset,
     readOnly: column.isGenerated || control.readOnly,
-    options: control.options ?? (isChoice ? column.options : undefined),
-    defaultValue: resolveDefaultValue(control, dataType),
+    options: resolveOptions(control, column),
+    defaultValue: resolveDefaultValue(control, column, dataType),
   };
 }
 

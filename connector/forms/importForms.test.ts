@@ -16,8 +16,8 @@ async function findProblems(...designs) {
   return error.problems;
 }
 
-async function importControl(control) {
-  const { dataDirectory, readServedForms } = await createInstallation();
+async function importControl(control, schema?: string) {
+  const { dataDirectory, readServedForms } = await createInstallation({ schema });
   await importForms(dataDirectory, [createOrdersDesign({ controls: [{ id: 'c', ...control }] })]);
   return (await readServedForms()).orders.controls[0];
 }
@@ -97,6 +97,7 @@ describe('problems', () => {
     [{ updatedAtField: 'total' }, 'updatedAtField'],
     [{ controls: [{ id: 'c', type: 'image', field: 'note' }] }, 'controls[0].field'],
     [{ controls: [{ id: 'c', type: 'text', field: 'photo' }] }, 'controls[0].field'],
+    [{ controls: [{ id: 'c', type: 'checkbox', field: 'note' }] }, 'controls[0].options'],
     [{ controls: [{ id: 'c', type: 'slider' }] }, 'controls[0].type'],
     [
       { controls: [{ id: 'c', type: 'text', field: 'total', dataType: 'date' }] },
@@ -163,10 +164,30 @@ describe('the served form', () => {
     ],
     [{ type: 'text', field: 'note', dataType: 'int' }, { dataType: 'int' }],
     [{ type: 'checkbox', field: 'is_paid' }, { dataType: 'bool' }],
+    [{ type: 'checkbox', field: 'total' }, { dataType: 'bool' }],
+    [
+      { type: 'checkbox', field: 'note', options: ['Y', 'N'] },
+      { dataType: 'bool', options: ['Y', 'N'] },
+    ],
     [{ type: 'signature', field: 'photo' }, { dataType: 'blob' }],
     [{ type: 'text', field: 'ordered_on', min: '2027-01-01' }, { dataType: 'date' }],
   ])('completes %j with %j', async (control, expectedRules) => {
     expect(await importControl(control)).toMatchObject(expectedRules);
+  });
+
+  it.each([
+    ['boolean default true', { type: 'checkbox' }, { defaultValue: true }],
+    ['boolean default true', { type: 'checkbox', defaultValue: false }, { defaultValue: false }],
+    ['datetime', { type: 'text', dataType: 'date' }, { dataType: 'date' }],
+  ])('on a column of %s completes %j with %j', async (columnType, control, expectedRules) => {
+    const schema = `create table orders (id integer primary key, total real, item ${columnType})`;
+    expect(await importControl({ ...control, field: 'item' }, schema)).toMatchObject(expectedRules);
+  });
+
+  it('accepts an integer updatedAtField, for Unix seconds', async () => {
+    const { dataDirectory, readServedForms } = await createInstallation();
+    await importForms(dataDirectory, [createOrdersDesign({ updatedAtField: 'is_paid' })]);
+    expect((await readServedForms()).orders.updatedAtField).toBe('is_paid');
   });
 
   it('uses the whole primary key when keyField names a part of it', async () => {

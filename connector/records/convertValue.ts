@@ -4,30 +4,21 @@ import { parseNumberText } from '@rowpad/protocol/values/number';
 import { formatDatetime, isCanonicalDate, parseDatetime } from '@rowpad/protocol/values/temporal';
 
 const MIDNIGHT_PATTERN = /^00:00:00(\.0+)?$/;
-const NUMERIC_SPELLING = { true: '1', false: '0' };
-const BOOLEAN_SPELLINGS = [
-  { true: 'true', false: 'false' },
-  { true: 'Yes', false: 'No' },
-  { true: 'Y', false: 'N' },
-  { true: 'T', false: 'F' },
-];
+/** The stored texts of true and false. A checkbox on a text column has its own as `options`. */
+const NUMERIC_BOOLEAN_TEXTS = ['1', '0'];
 
-function isSameWord(left: string, right: FieldValue | undefined): boolean {
-  return typeof right === 'string' && left.toLowerCase() === right.trim().toLowerCase();
-}
-
-function findBooleanSpelling(text: FieldValue | undefined) {
-  return BOOLEAN_SPELLINGS.find(
-    (spelling) => isSameWord(spelling.true, text) || isSameWord(spelling.false, text),
-  );
+function convertBooleanToText(value: boolean, [trueText, falseText] = NUMERIC_BOOLEAN_TEXTS) {
+  return (value ? trueText : falseText) ?? null;
 }
 
 /** Any number but zero is true: Access stores true as -1. Unknown text is returned unchanged. */
-function convertTextToBoolean(text: string): FieldValue {
+function convertTextToBoolean(text: string, booleanTexts = ['true', 'false']): FieldValue {
+  const textIndex = booleanTexts.findIndex(
+    (booleanText) => booleanText.toLowerCase() === text.trim().toLowerCase(),
+  );
+  if (textIndex >= 0) return textIndex === 0;
   const number = parseNumberText(text.trim());
-  if (number !== undefined) return Number(number) !== 0;
-  const spelling = findBooleanSpelling(text);
-  return spelling ? isSameWord(spelling.true, text) : text;
+  return number === undefined ? text : Number(number) !== 0;
 }
 
 function convertDateToDatetime(date: string, { hasOffset }: ValueRules): string {
@@ -35,14 +26,17 @@ function convertDateToDatetime(date: string, { hasOffset }: ValueRules): string 
 }
 
 /** Converts a stored value to the type of its control. What does not convert is left as it is. */
-export function convertToControlValue(value: FieldValue, control: ValueRules): FieldValue {
+export function convertToControlValue(
+  value: FieldValue,
+  control: ValueRules & { options?: string[] },
+): FieldValue {
   const { dataType } = control;
   if (value === null) return null;
   if (typeof value === 'boolean') {
     if (dataType === 'bool') return value;
-    return dataType === 'string' ? String(value) : NUMERIC_SPELLING[`${value}`];
+    return dataType === 'string' ? String(value) : convertBooleanToText(value);
   }
-  if (dataType === 'bool') return convertTextToBoolean(value);
+  if (dataType === 'bool') return convertTextToBoolean(value, control.options);
   if (dataType === 'date') return parseDatetime(value)?.date ?? value;
   if (dataType !== 'datetime') return value;
   if (isCanonicalDate(value)) return convertDateToDatetime(value, control);
@@ -52,18 +46,18 @@ export function convertToControlValue(value: FieldValue, control: ValueRules): F
 
 /**
  * Converts a control's value to the type of its column, where that loses nothing. A boolean in a
- * text column keeps the spelling of `storedValue`, such as Y and N.
+ * text column becomes one of `booleanTexts`, such as Y and N.
  */
 export function convertToColumnValue(
   value: FieldValue,
   column: ValueRules,
-  storedValue: FieldValue | undefined,
+  booleanTexts?: string[],
 ): FieldValue {
   const { dataType } = column;
   if (value === null) return null;
   if (typeof value === 'boolean') {
     if (dataType === 'bool') return value;
-    return (findBooleanSpelling(storedValue) ?? NUMERIC_SPELLING)[`${value}`];
+    return convertBooleanToText(value, booleanTexts);
   }
   if (dataType === 'bool') return convertTextToBoolean(value);
   if (dataType === 'datetime' && isCanonicalDate(value)) {

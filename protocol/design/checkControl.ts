@@ -39,6 +39,8 @@ function checkProperties(control: Control): DesignIssue[] {
 }
 
 function checkOptions(control: Control): DesignIssue[] {
+  // A checkbox's options are the texts that its column stores, not values of the control.
+  if (control.type === 'checkbox') return [];
   return (control.options ?? []).flatMap((option, optionIndex) => {
     if ('value' in normalizeValue(option, control)) return [];
     const message = `option "${option}" is not a valid ${control.dataType} for this control`;
