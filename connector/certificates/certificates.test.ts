@@ -6,8 +6,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createApiClient } from '../cli/testing/createApiClient';
-import { createInstallation, createTemporaryDirectory } from '../cli/testing/createInstallation';
+import { createInstallation } from '../cli/testing/createInstallation';
 import { WAIT_OPTIONS } from '../cli/testing/startProcess';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 import { getCertificateBundlePath, readCertificates } from './certificateFiles';
 import { issueCertificates } from './issueCertificates';
 

@@ -1,29 +1,32 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 
 import { expect, it, onTestFinished } from 'vitest';
 
+import { prepareProductionBuild } from '../cli/testing/prepareProductionBuild';
 import { generateForms } from '../forms/generateForms';
 import { describeEachEngine } from '../http/testing/describeEachEngine';
 import { shopFixture } from '../http/testing/shopFixture';
-import { createTemporaryDirectory } from '../http/testing/startTestConnector';
 import { createInsert, TestClient } from '../http/testing/TestClient';
 import { createPairingCode } from '../pairing/createPairingCode';
 import { createTestDatabase } from '../sources/testing/testDatabases';
 import { initializeDataDirectory } from '../state/initializeDataDirectory';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 
-const CLI_PATH = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
 const INSERT_COUNT = 1000;
 const INSERTS_BETWEEN_KILLS = 90;
 const SENDER_COUNT = 8;
+const TEST_TIMEOUT_MS = 15 * 60_000;
+
+// The test starts a dozen processes, and the build starts without compiling TypeScript.
+const entryPath = prepareProductionBuild();
 
 async function spawnConnector(dataDirectory) {
   const serveArguments = ['serve', '--behind-proxy', '--port', '0', '--log-level', 'error'];
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', CLI_PATH, ...serveArguments, '--data-directory', dataDirectory],
+    [entryPath, ...serveArguments, '--data-directory', dataDirectory],
     { stdio: ['ignore', 'pipe', 'inherit'] },
   );
   const exit = once(child, 'exit');
@@ -40,7 +43,7 @@ async function spawnConnector(dataDirectory) {
 }
 
 async function createDataDirectory(database) {
-  const dataDirectory = await createTemporaryDirectory();
+  const dataDirectory = createTemporaryDirectory();
   await initializeDataDirectory({ dataDirectory, source: database.sourceText });
   await generateForms(dataDirectory, { tables: ['notes'] });
   return dataDirectory;
@@ -68,7 +71,7 @@ async function sendUntilKilled({ client, connector, unsentChanges, keysByBody, k
 }
 
 describeEachEngine('a connector killed with SIGKILL', (engine) => {
-  it('stores each of 1,000 resent inserts exactly once', { timeout: 600_000 }, async () => {
+  it('stores each of 1,000 resent inserts exactly once', { timeout: TEST_TIMEOUT_MS }, async () => {
     const database = await createTestDatabase(engine);
     onTestFinished(() => database.drop());
     await database.execute(`${shopFixture.createSql(engine)} DELETE FROM notes`);

@@ -1,16 +1,15 @@
-import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { buildConnector } from '../scripts/buildConnector';
 import { createApiClient } from './testing/createApiClient';
 import { createInstallation, createUninitializedInstallation } from './testing/createInstallation';
+import { prepareProductionBuild } from './testing/prepareProductionBuild';
 import { startProcess } from './testing/startProcess';
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
-const BUILD_DIRECTORY = join(REPOSITORY_DIRECTORY, 'connector', 'dist', `test-${process.pid}`);
 const PROXY_SERVE_COMMAND = 'serve --behind-proxy --port 0';
 
 it('under "npm run connector" resolves paths from where the user typed the command', async () => {
@@ -23,11 +22,7 @@ it('under "npm run connector" resolves paths from where the user typed the comma
 });
 
 describe('the production build, started with plain node', () => {
-  let entryPath;
-  beforeAll(async () => {
-    entryPath = await buildConnector(BUILD_DIRECTORY);
-  });
-  afterAll(() => rmSync(BUILD_DIRECTORY, { recursive: true, force: true }));
+  const entryPath = prepareProductionBuild();
 
   function startCommand({ directory }, command, ...otherArguments) {
     const commandArguments = [...command.split(' '), ...otherArguments, '--data-directory', 'data'];

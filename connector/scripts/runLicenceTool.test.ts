@@ -3,11 +3,9 @@ import { join, resolve } from 'node:path';
 
 import { expect, it } from 'vitest';
 
-import {
-  createRecordingTerminal,
-  createTemporaryDirectory,
-} from '../cli/testing/createInstallation';
+import { createRecordingTerminal } from '../cli/testing/createInstallation';
 import { verifyLicence } from '../licence/licenceFile';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 import { runLicenceTool } from './runLicenceTool';
 
 function createVendorDirectory() {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { expect, it } from 'vitest';
 
-import { createTemporaryDirectory } from '../cli/testing/createInstallation';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 import { openStateDatabase } from './openStateDatabase';
 
 const definition = { fileName: 'test.sqlite', version: 1, schema: 'create table t (value)' };

@@ -1,5 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { onTestFinished } from 'vitest';
@@ -10,6 +9,7 @@ import { createPairingCode } from '../../pairing/createPairingCode';
 import { createTestDatabase } from '../../sources/testing/testDatabases';
 import { startConnector } from '../../startConnector';
 import { initializeDataDirectory } from '../../state/initializeDataDirectory';
+import { createTemporaryDirectory } from '../../testing/createTemporaryDirectory';
 import { runConnectorCli } from '../runConnectorCli';
 import { Terminal } from '../Terminal';
 import { createApiClient } from './createApiClient';
@@ -23,12 +23,6 @@ const SHOP_SCHEMA = `
     id integer primary key, order_id integer not null references orders,
     quantity integer not null, price decimal(10, 2));
   insert into customers values (1, 'Köhler', null);`;
-
-export function createTemporaryDirectory() {
-  const directory = mkdtempSync(join(tmpdir(), 'rowpad-admin-'));
-  onTestFinished(() => rmSync(directory, { recursive: true, force: true }));
-  return directory;
-}
 
 export function createRecordingTerminal() {
   const recording = { output: '', errorOutput: '' };

@@ -1,23 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 
 import { onTestFinished } from 'vitest';
 
 import { openSource } from '../../sources/openSource';
 import { createTestDatabase } from '../../sources/testing/testDatabases';
+import { createTemporaryDirectory } from '../../testing/createTemporaryDirectory';
 import { createServer } from '../createServer';
 import { shopFixture } from './shopFixture';
 import { TestClient } from './TestClient';
 
 export const VALID_PAIRING_CODE = '135790';
-
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), 'rowpad-api-'));
-  onTestFinished(() => rm(directory, { recursive: true, force: true }));
-  return directory;
-}
 
 function createDeviceRegistry() {
   const devicesByToken = new Map();
@@ -44,7 +36,7 @@ export async function startTestConnector({
   fixture = shopFixture,
   ...serverOptions
 } = {}) {
-  const dataDirectory = await createTemporaryDirectory();
+  const dataDirectory = createTemporaryDirectory();
   const database = await createTestDatabase(engine);
   onTestFinished(() => database.drop());
   await database.execute(fixture.createSql(engine));
