@@ -12,8 +12,11 @@ export function getControlFields(control: Control): string[] {
   );
 }
 
-export function findControlByField(form: FormDefinition, field: string): Control | undefined {
-  return form.controls.find((control) => getControlFields(control).includes(field));
+export function findForm(
+  forms: readonly FormDefinition[],
+  formId: string,
+): FormDefinition | undefined {
+  return forms.find(({ id }) => id === formId);
 }
 
 export function isImageControl(control: Control): boolean {

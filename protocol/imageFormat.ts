@@ -6,8 +6,9 @@ export const CONTENT_TYPE_BY_IMAGE_FORMAT = {
 
 export type ImageFormat = keyof typeof CONTENT_TYPE_BY_IMAGE_FORMAT;
 
-/** The content type that the extension of `path` stands for. */
-export function getContentTypeOfPath(path: string): string {
-  const entries = Object.entries(CONTENT_TYPE_BY_IMAGE_FORMAT);
-  return entries.find(([format]) => path.endsWith(`.${format}`))?.[1] ?? 'application/octet-stream';
+export const IMAGE_FORMATS = Object.keys(CONTENT_TYPE_BY_IMAGE_FORMAT) as ImageFormat[];
+
+/** The format that the extension of `path` stands for. */
+export function getFormatOfPath(path: string): ImageFormat {
+  return IMAGE_FORMATS.find((format) => path.endsWith(`.${format}`)) ?? 'jpg';
 }

@@ -1,6 +1,7 @@
 import type { ChangeRequest } from '@rowpad/protocol/api';
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
-import { findControlByField, getWritableFields, isImageControl } from '@rowpad/protocol/formFields';
+import { getWritableFields, isImageControl } from '@rowpad/protocol/formFields';
 import type { FieldValues, FormRecord } from '@rowpad/protocol/record';
 import { describeProblem, validateChange } from '@rowpad/protocol/validation';
 

@@ -1,5 +1,5 @@
 import { errorBodySchema, type ErrorCode } from '@rowpad/protocol/errors';
-import { CONTENT_TYPE_BY_IMAGE_FORMAT, type ImageFormat } from '@rowpad/protocol/imageFormat';
+import { CONTENT_TYPE_BY_IMAGE_FORMAT, IMAGE_FORMATS } from '@rowpad/protocol/imageFormat';
 import { isCancel, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
@@ -7,7 +7,6 @@ import type { ImageData } from './ConnectorClient';
 import { ConnectorError, isKnownErrorCode, type ConnectorErrorCode } from './ConnectorError';
 
 const OK_STATUS = 200;
-const IMAGE_FORMATS = Object.keys(CONTENT_TYPE_BY_IMAGE_FORMAT) as ImageFormat[];
 
 /** For a code that only a later connector knows. */
 const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {

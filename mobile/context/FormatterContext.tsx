@@ -1,6 +1,7 @@
-import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
 
 import { createFormatter, type Formatter } from '@/format/createFormatter';
+import { useReactivation } from '@/store/useReactivation';
 
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -9,7 +10,7 @@ const FormatterContext = createContext<Formatter | null>(null);
 
 /** Rebuilds the formatter in the foreground, since the time zone or the day may have changed. */
 export function FormatterProvider({ children }: { children: ReactNode }) {
-  const { clock, lifecycle, system } = useServices();
+  const { clock, system } = useServices();
   // The locale is read once: numbers already typed must keep the meaning of their separators.
   const createCurrentFormatter = useMemo(() => {
     const locale = system.getLocale();
@@ -17,13 +18,7 @@ export function FormatterProvider({ children }: { children: ReactNode }) {
   }, [clock, system]);
   const [formatter, setFormatter] = useState(createCurrentFormatter);
 
-  useEffect(
-    () =>
-      lifecycle.subscribe((activity) => {
-        if (activity === 'active') setFormatter(createCurrentFormatter());
-      }),
-    [lifecycle, createCurrentFormatter],
-  );
+  useReactivation(() => setFormatter(createCurrentFormatter()));
 
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }

@@ -1,3 +1,4 @@
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import { createContext, useContext } from 'react';
 
 import { lightTheme, type Theme } from '@/styles/theme';
@@ -18,9 +19,6 @@ export function useStyles<Styles>(createStyles: StyleFactory<Styles>): Styles {
 }
 
 function getCachedStyles<Styles>(createStyles: StyleFactory<Styles>, theme: Theme): Styles {
-  const stylesByTheme = styleCache.get(createStyles) ?? new Map<Theme, unknown>();
-  if (!stylesByTheme.has(theme)) {
-    styleCache.set(createStyles, stylesByTheme.set(theme, createStyles(theme)));
-  }
-  return stylesByTheme.get(theme) as Styles;
+  const stylesByTheme = getOrCreate(styleCache, createStyles, () => new Map());
+  return getOrCreate(stylesByTheme, theme, () => createStyles(theme)) as Styles;
 }

@@ -1,14 +1,12 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 
+import { ignoreFailure } from '@/sync/async/ignoreFailure';
+
 import type { Haptics } from './types';
 
 /** A device without a vibrator rejects, which must not affect the action. */
-function ignoreFailure(feedback: Promise<void>): void {
-  feedback.catch(() => undefined);
-}
-
 export const haptics: Haptics = {
-  signalSuccess: () => ignoreFailure(notificationAsync(NotificationFeedbackType.Success)),
-  signalError: () => ignoreFailure(notificationAsync(NotificationFeedbackType.Error)),
-  signalSelection: () => ignoreFailure(selectionAsync()),
+  signalSuccess: () => void ignoreFailure(notificationAsync(NotificationFeedbackType.Success)),
+  signalError: () => void ignoreFailure(notificationAsync(NotificationFeedbackType.Error)),
+  signalSelection: () => void ignoreFailure(selectionAsync()),
 };

@@ -1,12 +1,14 @@
 import { RecordEvaluator } from '@rowpad/protocol/expression/RecordEvaluator';
 import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
+import { findForm } from '@rowpad/protocol/formFields';
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import type { NumberSeparators } from '@rowpad/protocol/values/number';
 
 import type { LocalRecord } from '@/models/LocalRecord';
 import type { RecordEdit } from '@/models/RecordEdit';
 
 import { parseInputs } from './inputValues';
-import { createEmptyEdit, findForm } from './recordEdits';
+import { createEmptyEdit } from './recordEdits';
 
 export interface ChildList {
   subForm: SubForm;
@@ -92,14 +94,4 @@ export class EditEvaluator {
       .map((edit) => this.evaluateEdit(form, edit));
     return { subForm, form, rows, isComplete: storedRows !== null };
   }
-}
-
-function getOrCreate<Key extends object, Value>(
-  cache: WeakMap<Key, Value>,
-  key: Key,
-  createValue: () => Value,
-): Value {
-  const value = cache.get(key) ?? createValue();
-  cache.set(key, value);
-  return value;
 }

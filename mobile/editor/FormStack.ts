@@ -1,11 +1,12 @@
 import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
+import { findForm } from '@rowpad/protocol/formFields';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Draft, RecordEdit } from '@/models/RecordEdit';
 import type { ConnectionSession, RecordDetail } from '@/sync/types';
 
 import { EditEvaluator, type EvaluatedRecord, type EvaluationContext } from './EditEvaluator';
-import { applyChildEdit, findForm, isEmptyEdit } from './recordEdits';
+import { applyChildEdit, isEmptyEdit } from './recordEdits';
 import { findIssues, RecordForm } from './RecordForm';
 import { StoredRows } from './StoredRows';
 

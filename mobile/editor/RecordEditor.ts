@@ -1,3 +1,4 @@
+import { findForm } from '@rowpad/protocol/formFields';
 import type { NumberSeparators } from '@rowpad/protocol/values/number';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -6,13 +7,14 @@ import type { ChangeFailure } from '@/models/ChangeSummary';
 import type { LocalRecord } from '@/models/LocalRecord';
 import type { Draft, RecordEdit } from '@/models/RecordEdit';
 import { getRecordTitle } from '@/models/recordTitle';
+import { getTimestamp } from '@/sync/ConnectionScope';
 import type { ConnectionSession, LiveQuery, RecordDetail } from '@/sync/types';
 
 import { DraftWriter } from './DraftWriter';
 import { findRemoteChange, type RemoteChange } from './findRemoteChange';
 import { FormStack } from './FormStack';
 import type { NewRecordContext } from './newRecords';
-import { applyChildEdit, createEmptyEdit, findForm } from './recordEdits';
+import { applyChildEdit, createEmptyEdit } from './recordEdits';
 import { createRecordSnapshot } from './recordSnapshot';
 import { resolveEditorSource, type EditorSource, type InitialInput } from './resolveEditorSource';
 import { showRefusal } from './showRefusal';
@@ -222,7 +224,7 @@ export class RecordEditor {
       replacesChangeId: this.initialInput.replacesChangeId,
       decimalSeparator: this.environment.separators.decimal,
       title: getRecordTitle(record.form, createRecordSnapshot(record)),
-      updatedAt: new Date(this.environment.clock.getNow()).toISOString(),
+      updatedAt: getTimestamp(this.environment.clock),
     };
   }
 }

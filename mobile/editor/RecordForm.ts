@@ -1,3 +1,4 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
 import { getReadableFields, getWritableFields } from '@rowpad/protocol/formFields';
 import type { FieldValues, LookupOption } from '@rowpad/protocol/record';
@@ -8,7 +9,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecordEdit } from '@/models/RecordEdit';
 
 import type { EditEvaluator, EvaluatedRecord } from './EditEvaluator';
-import { findFieldControl, formatInputs, getInputName } from './inputValues';
+import { formatInputs, getInputName } from './inputValues';
 import { createPageLayouts, type PageLayout } from './pageLayout';
 import { applyChildEdit, areEditsEqual } from './recordEdits';
 
@@ -139,7 +140,7 @@ export class RecordForm {
   }
 
   private revealField(field: string): void {
-    const control = findFieldControl(this.record.form, field);
+    const control = findControlByField(this.record.form, field);
     if (!control) return;
     this.store.setState({ pageIndex: control.pageIndex, revealedControlId: control.id });
   }

@@ -1,3 +1,4 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { Control, FormDefinition } from '@rowpad/protocol/form';
 import { getWritableFields } from '@rowpad/protocol/formFields';
 import type { FieldValue, FieldValues } from '@rowpad/protocol/record';
@@ -6,7 +7,6 @@ import type { RecordEdit } from '@/models/RecordEdit';
 
 import type { ChildList, EvaluatedRecord } from './EditEvaluator';
 import { findFormulaInputs } from './formulaInputs';
-import { findFieldControl } from './inputValues';
 import { isEmptyEdit } from './recordEdits';
 
 interface SaveOptions {
@@ -18,7 +18,7 @@ interface SaveOptions {
 /** The control that shows `field`, or else the lookup that fills it. */
 function findSourceControl(form: FormDefinition, field: string): Control | undefined {
   return (
-    findFieldControl(form, field) ??
+    findControlByField(form, field) ??
     form.controls.find(({ lookup }) => Object.hasOwn(lookup?.copyFields ?? {}, field))
   );
 }
@@ -54,19 +54,11 @@ function createChildEdits(
   { subForm, rows }: ChildList,
   options: SaveOptions,
 ): RecordEdit[] {
-  // Null for a parent whose key the database has yet to assign; the sender fills it in then.
-  const linkValue = parent.evaluator.getFieldValue(subForm.parentField);
   const deletions = (parent.edit.children[subForm.id] ?? []).filter((edit) => edit.isDeleted);
   const edits = rows
     .filter((row) => !isEmptyEdit(row.edit))
     .map((row) => createSaveEdit(row, options))
-    .filter((edit) => !isEmptyEdit(edit))
-    .map((edit) =>
-      edit.base || linkValue === null
-        ? edit
-        : { ...edit, values: { ...edit.values, [subForm.childField]: linkValue } },
-    );
-  // Deletions go first, so that an added row may reuse a unique value of a deleted one.
+    .filter((edit) => !isEmptyEdit(edit));
   return [...deletions, ...edits];
 }
 

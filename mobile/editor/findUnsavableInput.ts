@@ -1,11 +1,9 @@
 import type { FormDefinition } from '@rowpad/protocol/form';
-import { getWritableFields } from '@rowpad/protocol/formFields';
+import { findForm, getWritableFields } from '@rowpad/protocol/formFields';
 
 import type { RecordEdit } from '@/models/RecordEdit';
 import { isLocalImageValue } from '@/sync/LocalImageStore';
 import { text } from '@/text';
-
-import { findForm } from './recordEdits';
 
 /**
  * The text entered in `edit` for columns, sub forms or forms that the design no longer writes.

@@ -1,6 +1,5 @@
-import { getFormIndex } from '@rowpad/protocol/expression/FormIndex';
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { Control, FormDefinition } from '@rowpad/protocol/form';
-import { getControlFields } from '@rowpad/protocol/formFields';
 import type { FieldValue, FieldValues } from '@rowpad/protocol/record';
 import { isEmptyValue, normalizeValue } from '@rowpad/protocol/values/normalizeValue';
 import {
@@ -11,11 +10,6 @@ import {
 
 /** Replaces input that the locale refuses, which could otherwise pass as a canonical number. */
 const UNPARSABLE_NUMBER = 'NaN';
-
-export function findFieldControl(form: FormDefinition, field: string): Control | undefined {
-  const control = getFormIndex(form).findControl(field);
-  return control && getControlFields(control).includes(field) ? control : undefined;
-}
 
 /** Whether `control` holds a number as typed. Every other control holds a canonical value. */
 export function isNumberInput(control: Control | undefined): boolean {
@@ -30,7 +24,7 @@ export function mapNumberInputs(
   return Object.fromEntries(
     Object.entries(values).map(([field, value]) => {
       const isNumberText =
-        typeof value === 'string' && isNumberInput(findFieldControl(form, field));
+        typeof value === 'string' && isNumberInput(findControlByField(form, field));
       return [field, isNumberText ? convertText(value) : value];
     }),
   );
@@ -68,7 +62,7 @@ export function parseInputs(
   return Object.fromEntries(
     Object.entries(inputs).map(([field, input]) => [
       field,
-      parseInput(findFieldControl(form, field), input, separators),
+      parseInput(findControlByField(form, field), input, separators),
     ]),
   );
 }

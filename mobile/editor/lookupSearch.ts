@@ -1,3 +1,4 @@
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import type { LookupOption } from '@rowpad/protocol/record';
 import { foldSearchText } from '@rowpad/protocol/search';
 
@@ -5,10 +6,9 @@ const foldedTextsByOptions = new WeakMap<readonly LookupOption[], string[]>();
 
 /** Folds the texts of `options` once for as long as that array lives. */
 export function getFoldedTexts(options: readonly LookupOption[]): string[] {
-  const texts =
-    foldedTextsByOptions.get(options) ?? options.map(({ text }) => foldSearchText(text));
-  foldedTextsByOptions.set(options, texts);
-  return texts;
+  return getOrCreate(foldedTextsByOptions, options, () =>
+    options.map(({ text }) => foldSearchText(text)),
+  );
 }
 
 /** The options whose text contains `search`, ignoring case, in their original order. */

@@ -1,3 +1,4 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
 import { getKeyFields, getWritableFields } from '@rowpad/protocol/formFields';
 import {
@@ -11,7 +12,7 @@ import type { NumberSeparators } from '@rowpad/protocol/values/number';
 import type { RecordEdit } from '@/models/RecordEdit';
 
 import type { EvaluatedRecord } from './EditEvaluator';
-import { createCheckboxValue, findFieldControl, formatInputs } from './inputValues';
+import { createCheckboxValue, formatInputs } from './inputValues';
 import { createEmptyEdit } from './recordEdits';
 import { createRecordSnapshot } from './recordSnapshot';
 
@@ -65,7 +66,7 @@ function getCopiedValues(
   ];
   return Object.fromEntries(
     entries.filter(([field]) => {
-      const hasDynamicDefault = typeof findFieldControl(form, field)?.defaultValue === 'object';
+      const hasDynamicDefault = typeof findControlByField(form, field)?.defaultValue === 'object';
       return field !== link?.childField && !hasDynamicDefault;
     }),
   );

@@ -1,6 +1,6 @@
 import { RecordEvaluator } from '@rowpad/protocol/expression/RecordEvaluator';
 import type { Control, FormDefinition } from '@rowpad/protocol/form';
-import { getWritableFields } from '@rowpad/protocol/formFields';
+import { findForm, getWritableFields } from '@rowpad/protocol/formFields';
 import type { FieldValue } from '@rowpad/protocol/record';
 
 import type { ChangeSummary, Conflict } from '@/models/ChangeSummary';
@@ -10,7 +10,7 @@ import type { ConnectionSession, RecordDetail } from '@/sync/types';
 
 import { getFormulaValues } from './createSaveEdit';
 import { findFormulaInputs } from './formulaInputs';
-import { createEmptyEdit, findForm } from './recordEdits';
+import { createEmptyEdit } from './recordEdits';
 
 function createEvaluator(
   form: FormDefinition,

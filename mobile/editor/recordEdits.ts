@@ -1,17 +1,11 @@
-import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
+import type { FormDefinition } from '@rowpad/protocol/form';
+import { findForm } from '@rowpad/protocol/formFields';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { LocalRecord } from '@/models/LocalRecord';
 import type { RecordEdit } from '@/models/RecordEdit';
 
 import { mapNumberInputs } from './inputValues';
-
-export function findForm(
-  forms: readonly FormDefinition[],
-  formId: SubForm['formId'],
-): FormDefinition | undefined {
-  return forms.find(({ id }) => id === formId);
-}
 
 export function createEmptyEdit(formId: string, key: string, base: LocalRecord | null): RecordEdit {
   return { formId, key, base, values: {}, lookupTexts: {}, isDeleted: false, children: {} };

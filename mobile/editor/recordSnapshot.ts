@@ -1,9 +1,10 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FieldValue, FieldValues } from '@rowpad/protocol/record';
 
 import type { LocalRecord } from '@/models/LocalRecord';
 
 import type { EvaluatedRecord } from './EditEvaluator';
-import { findFieldControl, isNumberInput } from './inputValues';
+import { isNumberInput } from './inputValues';
 
 /** The display text of a lookup field's current value, if it is known. */
 export function getLookupText({ edit }: EvaluatedRecord, field: string): string | undefined {
@@ -11,7 +12,7 @@ export function getLookupText({ edit }: EvaluatedRecord, field: string): string 
 }
 
 function getShownValue({ form, evaluator }: EvaluatedRecord, field: string): FieldValue {
-  const control = findFieldControl(form, field);
+  const control = findControlByField(form, field);
   const result = control?.type === 'formula' ? evaluator.getFormulaResult(control) : undefined;
   if (result) return result.kind === 'number' ? result.storedValue : null;
   const value = evaluator.getFieldValue(field);

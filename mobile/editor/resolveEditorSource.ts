@@ -1,3 +1,4 @@
+import { findForm } from '@rowpad/protocol/formFields';
 import { formatNumberInput, parseNumberInput } from '@rowpad/protocol/values/number';
 
 import type { EditorTarget } from '@/app/routes';
@@ -6,7 +7,7 @@ import type { Draft, RecordEdit } from '@/models/RecordEdit';
 import type { ConnectionSession } from '@/sync/types';
 
 import { createNewEdit, type NewRecordContext } from './newRecords';
-import { convertNumberInputs, findForm } from './recordEdits';
+import { convertNumberInputs } from './recordEdits';
 
 /** A route's target, or a duplicate that the editor made. */
 export type EditorSource = EditorTarget | { kind: 'duplicate'; edit: RecordEdit };

@@ -1,9 +1,10 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
+
 import type { ChangeFailure } from '@/models/ChangeSummary';
 import type { RecordEdit } from '@/models/RecordEdit';
 import type { ConnectionSession } from '@/sync/types';
 
 import type { FormStack } from './FormStack';
-import { findFieldControl } from './inputValues';
 
 /**
  * Shows `refusal` at its field, opening the row that it concerns. Returns false if no control shows
@@ -24,7 +25,7 @@ export function showRefusal(
   const { record, link } = stack.top;
   if (isRefused(record.edit)) {
     if (field === null || field === link?.childField) return false;
-    const control = findFieldControl(record.form, field);
+    const control = findControlByField(record.form, field);
     if (!control || !record.evaluator.isVisible(control)) return false;
     stack.top.showRefusal(field, code);
     return true;

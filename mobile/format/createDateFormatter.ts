@@ -23,10 +23,10 @@ export function createDateFormatter(languageTag: string, getNow: () => number) {
     if (isCanonicalDate(value)) return zonelessDate.format(new Date(`${value}T00:00:00Z`));
     const parts = parseDatetime(value);
     if (!parts) return value;
-    const moment = new Date(`${parts.date}T${parts.time.slice(0, 8)}${parts.offset || 'Z'}`);
+    const date = new Date(`${parts.date}T${parts.time.slice(0, 8)}${parts.offset || 'Z'}`);
     return parts.offset
-      ? `${localDate.format(moment)}, ${localTime.format(moment)}`
-      : `${zonelessDate.format(moment)}, ${zonelessTime.format(moment)}`;
+      ? `${localDate.format(date)}, ${localTime.format(date)}`
+      : `${zonelessDate.format(date)}, ${zonelessTime.format(date)}`;
   }
 
   function formatDay(instant: Date): string {

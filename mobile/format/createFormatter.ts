@@ -1,11 +1,12 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { Control, FormDefinition } from '@rowpad/protocol/form';
-import { findControlByField, isImageControl } from '@rowpad/protocol/formFields';
+import { isImageControl } from '@rowpad/protocol/formFields';
 import type { FieldValue } from '@rowpad/protocol/record';
 import { formatNumber, formatNumberInput } from '@rowpad/protocol/values/number';
 
 import type { DeviceLocale } from '@/device/types';
 import { isCheckedValue } from '@/editor/inputValues';
-import type { LocalRecord } from '@/models/LocalRecord';
+import type { LocalRecord, RecordContent } from '@/models/LocalRecord';
 import { text } from '@/text';
 
 import { createDateFormatter } from './createDateFormatter';
@@ -36,7 +37,7 @@ export function createFormatter({ languageTag, separators }: DeviceLocale, getNo
   /** The display text of a record's field: its lookup text, or else its value. */
   function formatField(
     form: FormDefinition,
-    { values, lookupTexts }: Pick<LocalRecord, 'values' | 'lookupTexts'>,
+    { values, lookupTexts }: RecordContent,
     field: string,
   ): string {
     const value = values[field] ?? null;

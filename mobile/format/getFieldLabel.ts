@@ -1,5 +1,5 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FormDefinition } from '@rowpad/protocol/form';
-import { findControlByField } from '@rowpad/protocol/formFields';
 
 /** The label of the field's control or, without one, the column name as words. */
 export function getFieldLabel(form: FormDefinition, field: string): string {

@@ -2,6 +2,8 @@ import type { FieldValues } from '@rowpad/protocol/record';
 
 export type PendingState = 'queued' | 'sending' | 'failed' | 'conflict';
 
+export type RecordContent = Pick<LocalRecord, 'values' | 'lookupTexts'>;
+
 /** A record as this device sees it: the server's row with pending changes overlaid. */
 export interface LocalRecord {
   formId: string;

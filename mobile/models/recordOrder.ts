@@ -1,5 +1,6 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FormDefinition } from '@rowpad/protocol/form';
-import { findControlByField, getKeyFields } from '@rowpad/protocol/formFields';
+import { getKeyFields } from '@rowpad/protocol/formFields';
 import type { FieldValues } from '@rowpad/protocol/record';
 import { compareValues } from '@rowpad/protocol/values/compareValues';
 

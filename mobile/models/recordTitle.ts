@@ -1,8 +1,8 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FormDefinition } from '@rowpad/protocol/form';
-import { findControlByField, isImageControl } from '@rowpad/protocol/formFields';
-import type { FormRecord } from '@rowpad/protocol/record';
+import { isImageControl } from '@rowpad/protocol/formFields';
 
-type RecordContent = Pick<FormRecord, 'values' | 'lookupTexts'>;
+import type { RecordContent } from './LocalRecord';
 
 const BARE_NUMBER_PATTERN = /^\d+$/;
 const FIRST_NAME_PATTERN = /^(first|given)[ _]?name$/i;

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/device/types';
 import type { SyncServices } from '@/models/Services';
+import { ignoreFailure } from '@/sync/async/ignoreFailure';
 
 import { startCountdown, watchBackgroundTimeout } from './lockTimers';
 import { hashPassword, matchesHash, PASSWORD_HASH_KEY } from './passwordHash';
@@ -35,10 +36,7 @@ export function createLockStore(services: LockServices, settings: SettingsStore)
 
   /** A full disk must not keep the user out; the changes then hold until the app closes. */
   function recordLockState(changes: Partial<Settings>): Promise<void> {
-    return settings
-      .getState()
-      .updateSettings(changes)
-      .catch(() => undefined);
+    return ignoreFailure(settings.getState().updateSettings(changes));
   }
 
   return createStore<LockState>()((set, get) => {

@@ -1,9 +1,12 @@
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Permission, PermissionState } from '@/device/types';
+
+import { useReactivation } from './useReactivation';
 
 interface PermissionStatus {
   state: PermissionState;
@@ -31,22 +34,16 @@ function createPermissionStore(permission: Permission): StoreApi<PermissionStatu
 }
 
 function getPermissionStore(permission: Permission): StoreApi<PermissionStatus> {
-  const store = storesByPermission.get(permission) ?? createPermissionStore(permission);
-  storesByPermission.set(permission, store);
-  return store;
+  return getOrCreate(storesByPermission, permission, () => createPermissionStore(permission));
 }
 
 /** The state of `permission`, read again on every return from the system settings. */
 export function usePermission(permission: Permission) {
-  const { lifecycle, system } = useServices();
+  const { system } = useServices();
   const { state, refresh, request } = useStore(getPermissionStore(permission));
 
-  useEffect(() => {
-    void refresh();
-    return lifecycle.subscribe((activity) => {
-      if (activity === 'active') void refresh();
-    });
-  }, [lifecycle, refresh]);
+  useEffect(() => void refresh(), [refresh]);
+  useReactivation(() => void refresh());
 
   return {
     isGranted: state === 'granted',

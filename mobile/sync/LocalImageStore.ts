@@ -1,10 +1,10 @@
-import type { ImageFormat } from '@rowpad/protocol/imageFormat';
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
+import { getFormatOfPath, type ImageFormat } from '@rowpad/protocol/imageFormat';
 import type { FieldValue } from '@rowpad/protocol/record';
 
 import type { ImageData } from '@/api/ConnectorClient';
 
 import { ignoreFailure } from './async/ignoreFailure';
-import { getOrCreate } from './collections';
 import type { ConnectionScope } from './ConnectionScope';
 import { createId } from './ids';
 
@@ -12,11 +12,6 @@ const LOCAL_IMAGE_PATTERN = /^local-image:([\da-f-]{36}\.(?:jpg|png|bmp))$/;
 
 export function isLocalImageValue(value: string): boolean {
   return LOCAL_IMAGE_PATTERN.test(value);
-}
-
-function getFormat(path: string): ImageFormat {
-  if (path.endsWith('.png')) return 'png';
-  return path.endsWith('.bmp') ? 'bmp' : 'jpg';
 }
 
 /** Images that exist on this device only. Each file lives while a draft or a change owns it. */
@@ -49,7 +44,10 @@ export class LocalImageStore {
   }
 
   async readImage(path: string): Promise<ImageData> {
-    return { bytes: await this.scope.services.files.readBytes(path), format: getFormat(path) };
+    return {
+      bytes: await this.scope.services.files.readBytes(path),
+      format: getFormatOfPath(path),
+    };
   }
 
   /** Adds the images among `values` to those of `owner`. */

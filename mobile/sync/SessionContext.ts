@@ -1,4 +1,5 @@
 import type { FormDefinition } from '@rowpad/protocol/form';
+import { findForm } from '@rowpad/protocol/formFields';
 
 import { ImageCache } from './cache/ImageCache';
 import { LookupCache } from './cache/LookupCache';
@@ -45,6 +46,6 @@ export class SessionContext {
   }
 
   findForm(formId: string): FormDefinition | undefined {
-    return this.getForms().find(({ id }) => id === formId);
+    return findForm(this.getForms(), formId);
   }
 }

@@ -1,13 +1,3 @@
-export function getOrCreate<Key, Value>(
-  map: Map<Key, Value>,
-  key: Key,
-  create: () => Value,
-): Value {
-  const value = map.get(key) ?? create();
-  map.set(key, value);
-  return value;
-}
-
 export function filterFields<Value>(
   object: Record<string, Value>,
   isKept: (field: string, value: Value) => boolean,

@@ -25,6 +25,8 @@ export const valueText = {
   outOfRange: 'Out of range',
   noResult: '—',
   unavailableResult: 'Not available',
+  kilobytes: (count: number) => `${count} KB`,
+  megabytes: (count: string) => `${count} MB`,
   today: (time: string) => `today, ${time}`,
   yesterday: (time: string) => `yesterday, ${time}`,
   justNow: 'just now',

@@ -2,7 +2,7 @@ import { ExpressionError } from '../expression/ExpressionError';
 import { getFormIndex } from '../expression/FormIndex';
 import { getOperands, type Expression, type ExpressionOfKind } from '../expression/syntaxTree';
 import type { FormDefinition } from '../form';
-import { getControlFields, getReadableFields } from '../formFields';
+import { findForm, getControlFields, getReadableFields } from '../formFields';
 
 export type ExpressionType = 'number' | 'condition';
 
@@ -29,9 +29,7 @@ function assertReference(
   if (childReference && !isInAggregate) {
     throw new ExpressionError(`[${name}] is valid only inside SUM, AVG or COUNT`, position);
   }
-  const owner = childReference
-    ? forms.find(({ id }) => id === childReference.subForm.formId)
-    : form;
+  const owner = childReference ? findForm(forms, childReference.subForm.formId) : form;
   if (!owner || !isKnownName(childReference?.name ?? name, owner, forms)) {
     throw new ExpressionError(`[${name}] names no field or formula of the form`, position);
   }

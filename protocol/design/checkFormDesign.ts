@@ -1,5 +1,6 @@
+import { findControlByField } from '../findControlByField';
 import type { Control, FormDefinition } from '../form';
-import { findControlByField, getControlFields } from '../formFields';
+import { getControlFields } from '../formFields';
 import { checkControl } from './checkControl';
 import { findExpressionError } from './checkExpression';
 import type { DesignIssue } from './DesignIssue';

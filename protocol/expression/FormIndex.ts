@@ -1,5 +1,6 @@
 import type { Control, FormDefinition, SubForm } from '../form';
 import { getControlFields } from '../formFields';
+import { getOrCreate } from '../getOrCreate';
 import { parseExpression } from './parseExpression';
 import { findReferences, type Expression } from './syntaxTree';
 
@@ -29,9 +30,7 @@ export class FormIndex {
   }
 
   getExpression(source: string): Expression {
-    const expression = this.expressionsBySource.get(source) ?? parseExpression(source);
-    this.expressionsBySource.set(source, expression);
-    return expression;
+    return getOrCreate(this.expressionsBySource, source, () => parseExpression(source));
   }
 
   /** The control that `[name]` refers to, by column name or control id. */
@@ -62,7 +61,5 @@ export class FormIndex {
 const indexesByForm = new WeakMap<FormDefinition, FormIndex>();
 
 export function getFormIndex(form: FormDefinition): FormIndex {
-  const index = indexesByForm.get(form) ?? new FormIndex(form);
-  indexesByForm.set(form, index);
-  return index;
+  return getOrCreate(indexesByForm, form, () => new FormIndex(form));
 }

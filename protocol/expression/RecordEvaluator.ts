@@ -1,5 +1,6 @@
 import type { Control, FormDefinition } from '../form';
 import { getControlFields } from '../formFields';
+import { getOrCreate } from '../getOrCreate';
 import type { FieldValue, FieldValues } from '../record';
 import { isEmptyValue } from '../values/normalizeValue';
 import { getFormIndex, type FormIndex } from './FormIndex';
@@ -107,9 +108,7 @@ export class RecordEvaluator {
   }
 
   private getCachedValue(expression: Expression, computeValue: () => Value): Value {
-    const value = this.valuesByExpression.get(expression) ?? computeValue();
-    this.valuesByExpression.set(expression, value);
-    return value;
+    return getOrCreate(this.valuesByExpression, expression, computeValue);
   }
 
   /** `child` is the current row while an aggregate's operand is evaluated. */

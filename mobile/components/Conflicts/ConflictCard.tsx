@@ -33,10 +33,10 @@ export function ConflictCard({
   isDisabled,
   onResolve,
 }: ConflictCardProps) {
-  const words = text.conflicts;
+  const strings = text.conflicts;
   const deletionNotice = conflict.serverRecord
-    ? conflict.op === 'delete' && words.deletedOnPhone
-    : words.deletedOnServer;
+    ? conflict.op === 'delete' && strings.deletedOnPhone
+    : strings.deletedOnServer;
   return (
     <Card isRaised>
       <View>
@@ -56,7 +56,7 @@ export function ConflictCard({
       {form && <FieldList session={session} form={form} conflict={conflict} />}
       <View style={styles.choices}>
         <Button
-          label={words.keepMine}
+          label={strings.keepMine}
           variant="outline"
           color="successText"
           isDisabled={isDisabled}
@@ -64,7 +64,7 @@ export function ConflictCard({
           style={styles.choice}
         />
         <Button
-          label={words.keepServer}
+          label={strings.keepServer}
           variant="outline"
           color="infoText"
           isDisabled={isDisabled}

@@ -1,3 +1,5 @@
+import { findForm } from '@rowpad/protocol/formFields';
+
 import type { RootScreenProps } from '@/app/routes';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -26,7 +28,7 @@ export function ConflictsScreen({ navigation, route }: RootScreenProps<'Conflict
         renderItem={({ item: conflict }) => (
           <ConflictCard
             session={session}
-            form={forms.find(({ id }) => id === conflict.formId)}
+            form={findForm(forms, conflict.formId)}
             conflict={conflict}
             isDisabled={isResolving}
             onResolve={(choice) => void resolveConflict(conflict, choice)}

@@ -19,16 +19,16 @@ interface FieldDifferenceProps {
 
 /** The local and the server value of one field, side by side. */
 export function FieldDifference({ session, form, conflict, field }: FieldDifferenceProps) {
-  const words = text.conflicts;
+  const strings = text.conflicts;
   const { key, localValues, localLookupTexts, serverRecord } = conflict;
   const label = getFieldLabel(form, field);
-  const localLabel = `${label}, ${words.mine}`;
-  const serverLabel = `${label}, ${words.server}`;
+  const localLabel = `${label}, ${strings.mine}`;
+  const serverLabel = `${label}, ${strings.server}`;
   const isDelete = conflict.op === 'delete';
   const isChangedLocally = !isDelete && conflict.changedFields.includes(field);
   const source = { session, form, field };
   return (
-    <Field label={label} hint={isChangedLocally || isDelete ? undefined : words.keptEitherWay}>
+    <Field label={label} hint={isChangedLocally || isDelete ? undefined : strings.keptEitherWay}>
       <View style={styles.cells}>
         {isChangedLocally ? (
           <ValueCell
@@ -41,13 +41,13 @@ export function FieldDifference({ session, form, conflict, field }: FieldDiffere
           <TextCell
             label={localLabel}
             tone="neutral"
-            value={isDelete ? words.deleted : words.notChanged}
+            value={isDelete ? strings.deleted : strings.notChanged}
           />
         )}
         {serverRecord ? (
           <ValueCell {...source} record={serverRecord} label={serverLabel} tone="info" />
         ) : (
-          <TextCell label={serverLabel} tone="neutral" value={words.deleted} />
+          <TextCell label={serverLabel} tone="neutral" value={strings.deleted} />
         )}
       </View>
     </Field>

@@ -1,5 +1,6 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FormDefinition } from '@rowpad/protocol/form';
-import { findControlByField, isImageControl } from '@rowpad/protocol/formFields';
+import { isImageControl } from '@rowpad/protocol/formFields';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordImage } from '@/components/Capture/RecordImage';

@@ -21,7 +21,7 @@ interface ConnectionSheetProps {
 
 export function ConnectionSheet({ connection, kind, onShow, onClose }: ConnectionSheetProps) {
   const commands = useConnectionCommands(connection);
-  const words = text.connections;
+  const strings = text.connections;
   switch (kind) {
     case 'actions':
       return (
@@ -30,11 +30,15 @@ export function ConnectionSheet({ connection, kind, onShow, onClose }: Connectio
           title={connection.name}
           onClose={onClose}
           actions={[
-            { label: words.rename, icon: 'pencil', onPress: () => onShow('rename') },
-            { label: words.changeAddress, icon: 'globe-outline', onPress: () => onShow('address') },
-            { label: words.pairAgain, icon: 'key-outline', onPress: commands.pairAgain },
+            { label: strings.rename, icon: 'pencil', onPress: () => onShow('rename') },
             {
-              label: words.remove,
+              label: strings.changeAddress,
+              icon: 'globe-outline',
+              onPress: () => onShow('address'),
+            },
+            { label: strings.pairAgain, icon: 'key-outline', onPress: commands.pairAgain },
+            {
+              label: strings.remove,
               icon: 'trash-outline',
               isDestructive: true,
               onPress: () => onShow('remove'),
@@ -45,8 +49,8 @@ export function ConnectionSheet({ connection, kind, onShow, onClose }: Connectio
     case 'rename':
       return (
         <TextPromptSheet
-          title={words.renameTitle}
-          label={words.name}
+          title={strings.renameTitle}
+          label={strings.name}
           initialValue={connection.name}
           inputProps={{ maxLength: MAX_DEVICE_NAME_LENGTH, selectTextOnFocus: true }}
           onSubmit={commands.rename}
@@ -56,9 +60,9 @@ export function ConnectionSheet({ connection, kind, onShow, onClose }: Connectio
     case 'address':
       return (
         <TextPromptSheet
-          title={words.changeAddress}
+          title={strings.changeAddress}
           label={text.pair.address}
-          hint={words.changeAddressHint}
+          hint={strings.changeAddressHint}
           initialValue={formatConnectorAddress(connection)}
           inputProps={ADDRESS_INPUT_PROPS}
           onSubmit={commands.changeAddress}

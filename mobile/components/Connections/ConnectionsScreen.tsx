@@ -17,7 +17,7 @@ export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>
   const { connections, now, sheet, showSheet, closeSheet, refreshStatuses } =
     useConnectionsScreen();
   const refreshControl = useRefreshControl(refreshStatuses);
-  const words = text.connections;
+  const strings = text.connections;
   const hasConnections = connections.length > 0;
   const openPairScreen = () => navigation.navigate('Pair');
 
@@ -27,13 +27,13 @@ export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>
       <SwipeableRow
         actions={[
           {
-            label: words.rename,
+            label: strings.rename,
             icon: 'pencil',
             tone: 'info',
             onPress: () => showSheet(id, 'rename'),
           },
           {
-            label: words.remove,
+            label: strings.remove,
             icon: 'trash-outline',
             tone: 'error',
             onPress: () => showSheet(id, 'remove'),
@@ -53,13 +53,13 @@ export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>
 
   return (
     <Screen
-      title={words.title}
-      subtitle={hasConnections ? words.pairedCount(connections.length) : text.common.appName}
+      title={strings.title}
+      subtitle={hasConnections ? strings.pairedCount(connections.length) : text.common.appName}
       headerActions={
         <IconButton
           variant="header"
           icon="settings-outline"
-          label={words.openSettings}
+          label={strings.openSettings}
           onPress={() => navigation.navigate('Settings')}
         />
       }
@@ -71,7 +71,7 @@ export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>
         refreshControl={refreshControl}
         hasFloatingControl={hasConnections}
       />
-      {hasConnections && <FloatingButton label={words.add} icon="add" onPress={openPairScreen} />}
+      {hasConnections && <FloatingButton label={strings.add} icon="add" onPress={openPairScreen} />}
       {sheet && (
         <ConnectionSheet
           {...sheet}

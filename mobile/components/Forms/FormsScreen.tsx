@@ -1,3 +1,5 @@
+import { findForm } from '@rowpad/protocol/formFields';
+
 import { ConnectionBanner, isConnectionBlocked } from '@/components/Connections/ConnectionBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
@@ -34,7 +36,7 @@ export function FormsScreen({ connectionId }: { connectionId: string }) {
         <DraftCard
           key={draft.id}
           draft={draft}
-          formName={formsState.data?.find(({ id }) => id === draft.edit.formId)?.name}
+          formName={findForm(formsState.data ?? [], draft.edit.formId)?.name}
           onContinue={() => screen.continueDraft(draft)}
           onDiscard={() => screen.discardDraft(draft)}
         />

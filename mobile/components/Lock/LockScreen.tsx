@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
+import { BrandGradient } from '@/components/ui/BrandGradient';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Emblem } from '@/components/ui/Emblem';
@@ -11,7 +12,6 @@ import { sizes, spacing } from '@/styles/metrics';
 import { text } from '@/text';
 
 import { BlockedBanner } from './BlockedBanner';
-import { BrandGradient } from './BrandGradient';
 import { createStyles } from './LockScreen.styles';
 import { PasswordField } from './PasswordField';
 import { useLockScreen } from './useLockScreen';

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { BrandGradient } from '@/components/ui/BrandGradient';
 import { Emblem } from '@/components/ui/Emblem';
-
-import { BrandGradient } from './BrandGradient';
 
 /** What the app switcher shows in place of the records. */
 export function PrivacyCover() {

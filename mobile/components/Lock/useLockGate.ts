@@ -1,20 +1,9 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
+import { useBackButton } from '@/components/ui/useBackButton';
 import { useServices } from '@/context/ServicesContext';
 import { useLock, useSettings } from '@/context/SettingsContext';
-
-/** Android's back button would otherwise reach the screens under the lock. */
-function useExitOnBack(isEnabled: boolean): void {
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled]);
-}
 
 export function useLockGate() {
   const { lifecycle, system } = useServices();
@@ -22,7 +11,8 @@ export function useLockGate() {
   const isLocked = useLock((lock) => lock.isLocked);
   const activity = useSyncExternalStore(lifecycle.subscribe, lifecycle.getActivity);
 
-  useExitOnBack(isLocked);
+  // The press would otherwise reach the screens under the lock.
+  useBackButton(() => BackHandler.exitApp(), isLocked);
 
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();

@@ -27,23 +27,23 @@ function downloadCertificate(address: ConnectorAddress): void {
 }
 
 export function CertificateHelpSheet({ isVisible, address, onClose }: CertificateHelpSheetProps) {
-  const words = text.pair.certificate;
+  const strings = text.pair.certificate;
   const [platform, setPlatform] = useState<(typeof PLATFORMS)[number]>(
     Platform.OS === 'android' ? 'android' : 'ios',
   );
   return (
-    <BottomSheet isVisible={isVisible} title={words.title} onClose={onClose}>
+    <BottomSheet isVisible={isVisible} title={strings.title} onClose={onClose}>
       <AppText variant="detail" color="secondaryText" isCentered>
-        {words.introduction}
+        {strings.introduction}
       </AppText>
       <SegmentedControl
         role="tab"
-        label={words.platform}
-        options={PLATFORMS.map((value) => ({ value, label: words.platformNames[value] }))}
+        label={strings.platform}
+        options={PLATFORMS.map((value) => ({ value, label: strings.platformNames[value] }))}
         value={platform}
         onChange={setPlatform}
       />
-      {words.steps[platform].map((step, index) => (
+      {strings.steps[platform].map((step, index) => (
         <View key={step} style={styles.step}>
           <Tag label={String(index + 1)} tone="success" />
           <AppText style={styles.stepText}>{step}</AppText>
@@ -51,13 +51,13 @@ export function CertificateHelpSheet({ isVisible, address, onClose }: Certificat
       ))}
       {address ? (
         <Button
-          label={words.download}
+          label={strings.download}
           icon="download-outline"
           onPress={() => downloadCertificate(address)}
         />
       ) : (
         <AppText variant="caption" color="secondaryText" isCentered>
-          {words.addressNeeded}
+          {strings.addressNeeded}
         </AppText>
       )}
       <Button label={text.common.close} variant="secondary" onPress={onClose} />

@@ -29,7 +29,7 @@ export function PairScreen({ navigation, route }: RootScreenProps<'Pair'>) {
   const isCameraDenied = useCameraPermission().isDenied;
   const [overlay, setOverlay] = useState<'scanner' | 'certificate' | null>(null);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
-  const words = text.pair;
+  const strings = text.pair;
   const isTransferPending = errorCode === 'different_connector';
 
   useEffect(() => {
@@ -38,20 +38,20 @@ export function PairScreen({ navigation, route }: RootScreenProps<'Pair'>) {
 
   return (
     <Screen
-      title={connection ? words.repairTitle : words.title}
-      subtitle={connection ? words.repairSubtitle(connection.name) : words.subtitle}
+      title={connection ? strings.repairTitle : strings.title}
+      subtitle={connection ? strings.repairSubtitle(connection.name) : strings.subtitle}
       onBack={navigation.goBack}
       headerActions={
         <IconButton
           variant="header"
           icon="help"
-          label={words.certificate.open}
+          label={strings.certificate.open}
           onPress={() => setOverlay('certificate')}
         />
       }
       footer={
         <Button
-          label={isPairing ? words.submitting : words.submit}
+          label={isPairing ? strings.submitting : strings.submit}
           isBusy={isPairing}
           onPress={submit}
           style={styles.submitButton}
@@ -62,8 +62,8 @@ export function PairScreen({ navigation, route }: RootScreenProps<'Pair'>) {
         <Card isRaised isFlush>
           <ListRow
             icon="qr-code-outline"
-            title={words.scan}
-            subtitle={words.scanHint}
+            title={strings.scan}
+            subtitle={strings.scanHint}
             isDisabled={isCameraDenied || isPairing}
             onPress={() => setOverlay('scanner')}
           />
@@ -75,13 +75,13 @@ export function PairScreen({ navigation, route }: RootScreenProps<'Pair'>) {
             onShowCertificateHelp={() => setOverlay('certificate')}
           />
         )}
-        <SectionTitle title={words.typeInstead} />
+        <SectionTitle title={strings.typeInstead} />
         <PairFields form={form} onSubmit={submit} />
       </ScreenScrollView>
       <Scanner
         isVisible={overlay === 'scanner'}
-        title={words.scan}
-        hint={words.scanHint}
+        title={strings.scan}
+        hint={strings.scanHint}
         onScan={handleScan}
         onClose={() => setOverlay(null)}
       />
@@ -94,9 +94,9 @@ export function PairScreen({ navigation, route }: RootScreenProps<'Pair'>) {
         isVisible={isTransferPending}
         icon="swap-horizontal"
         tone="warning"
-        title={words.transferTitle}
-        message={words.transferMessage}
-        confirmLabel={words.transferConfirm}
+        title={strings.transferTitle}
+        message={strings.transferMessage}
+        confirmLabel={strings.transferConfirm}
         onConfirm={() => submit({ isTransferConfirmed: true })}
         onClose={clearError}
       />

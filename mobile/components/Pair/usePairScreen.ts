@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 
 import { ConnectorError, type ConnectorErrorCode } from '@/api/ConnectorError';
 import { useRootNavigation } from '@/app/useRootNavigation';
+import { showStorageFailure } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/ServicesContext';
 import { useSyncEngine } from '@/context/SyncEngineContext';
@@ -49,7 +50,7 @@ export function usePairScreen(connectionId: string | undefined) {
   function handleFailure(error: unknown) {
     haptics.signalError();
     if (!(error instanceof ConnectorError)) {
-      showToast('error', text.common.storageFailed, text.common.storageFailedHelp);
+      showStorageFailure();
     } else if (error.code === 'pairing_code_incorrect') {
       form.setError('code', { message: describeErrorCode(error.code) }, { shouldFocus: true });
     } else {

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
+import { ConnectionBanner, isConnectionBlocked } from '@/components/Connections/ConnectionBanner';
 import { Banner } from '@/components/ui/Banner';
 import { findUnsavableInput } from '@/editor/findUnsavableInput';
 import { describeErrorCode } from '@/format/describeError';
@@ -30,22 +31,15 @@ export function EditorNotices(props: NoticeProps) {
 }
 
 function ConnectionNotice({ navigation, isReadOnly }: NoticeProps) {
-  const { licenceState, needsPairing, status } = useConnection(navigation.connectionId);
+  const connection = useConnection(navigation.connectionId);
   if (isReadOnly) {
     const title = text.common.readOnly;
     return (
       <Banner tone="info" icon="lock-closed-outline" title={title} message={notices.readOnly} />
     );
   }
-  if (needsPairing) {
-    return <Banner tone="error" icon="key-outline" message={describeErrorCode('unauthorized')} />;
-  }
-  if (licenceState === 'expired') {
-    return (
-      <Banner tone="error" icon="time-outline" message={describeErrorCode('licence_expired')} />
-    );
-  }
-  if (status !== 'offline') return null;
+  if (isConnectionBlocked(connection)) return <ConnectionBanner connection={connection} />;
+  if (connection.status !== 'offline') return null;
   const title = text.common.offline;
   return (
     <Banner tone="warning" icon="cloud-offline-outline" title={title} message={notices.offline} />

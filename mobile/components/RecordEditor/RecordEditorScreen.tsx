@@ -1,7 +1,7 @@
+import { findForm } from '@rowpad/protocol/formFields';
 import { useStore } from 'zustand';
 
 import type { RootScreenProps } from '@/app/routes';
-import { findForm } from '@/editor/recordEdits';
 import type { EditorSource } from '@/editor/resolveEditorSource';
 import { useForms } from '@/store/useForms';
 import { useSession } from '@/store/useSession';

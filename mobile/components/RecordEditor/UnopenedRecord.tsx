@@ -1,3 +1,4 @@
+import { findForm } from '@rowpad/protocol/formFields';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,7 +7,6 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { findUnsavableInput } from '@/editor/findUnsavableInput';
 import type { RecordEditor } from '@/editor/RecordEditor';
-import { findForm } from '@/editor/recordEdits';
 import { describeErrorCode } from '@/format/describeError';
 import { text } from '@/text';
 

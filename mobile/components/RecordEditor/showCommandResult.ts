@@ -1,3 +1,4 @@
+import { showStorageFailure } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import type { Haptics } from '@/device/types';
 import type { CommandResult } from '@/editor/editorCommands';
@@ -40,7 +41,7 @@ export function showCommandResult(
     case 'refused':
       return showToast('error', results.refused, isSave ? results.refusedHelp : undefined);
     case 'storage_failed':
-      return showToast('error', text.common.storageFailed, text.common.storageFailedHelp);
+      return showStorageFailure();
     case 'invalid':
       return undefined;
   }

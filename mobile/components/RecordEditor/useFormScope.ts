@@ -1,3 +1,4 @@
+import { findForm } from '@rowpad/protocol/formFields';
 import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -5,7 +6,6 @@ import { useStore } from 'zustand';
 import type { FormStack } from '@/editor/FormStack';
 import { createNewEdit } from '@/editor/newRecords';
 import type { RecordEditor } from '@/editor/RecordEditor';
-import { findForm } from '@/editor/recordEdits';
 import type { RecordForm } from '@/editor/RecordForm';
 
 import type { FormScope } from './FormScope';

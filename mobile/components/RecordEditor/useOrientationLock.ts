@@ -3,9 +3,7 @@ import type { FormDefinition } from '@rowpad/protocol/form';
 import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-
-/** The system may refuse, as in split screen. The form lays itself out for either orientation. */
-function ignoreRefusal(): void {}
+import { ignoreFailure } from '@/sync/async/ignoreFailure';
 
 /** Holds `formOrientation` while the screen is focused. */
 export function useOrientationLock(formOrientation: FormDefinition['orientation'] | undefined) {
@@ -13,8 +11,9 @@ export function useOrientationLock(formOrientation: FormDefinition['orientation'
   useFocusEffect(
     useCallback(() => {
       if (!formOrientation) return undefined;
-      orientation.lock(formOrientation).catch(ignoreRefusal);
-      return () => void orientation.unlock().catch(ignoreRefusal);
+      // The system may refuse, as in split screen. The form lays itself out for either orientation.
+      void ignoreFailure(orientation.lock(formOrientation));
+      return () => void ignoreFailure(orientation.unlock());
     }, [orientation, formOrientation]),
   );
 }

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { showStorageFailure } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/ServicesContext';
 import { deleteStoredRecord, saveInput } from '@/editor/editorCommands';
@@ -74,7 +75,7 @@ export function useRecordActions({ editor, stack }: OpenEditor, navigation: Edit
       setPrompt(null);
       const { results } = text.editor;
       if (!(await editor.closeWithDraft())) {
-        return showToast('error', text.common.storageFailed, text.common.storageFailedHelp);
+        return showStorageFailure();
       }
       showToast('info', results.draftKept, results.draftKeptHelp);
       if (editor.isStarted) proceed();

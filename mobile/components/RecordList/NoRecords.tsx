@@ -25,7 +25,7 @@ export function NoRecords({
   onShowAll,
   onCreateScannedRecord,
 }: NoRecordsProps) {
-  const words = text.records;
+  const strings = text.records;
   // An empty cached result is no answer until the connector has confirmed it or failed to.
   if (!errorCode && (isLoading || !data)) return <SkeletonList rowCount={6} />;
   if (search !== '' && (!errorCode || errorCode === 'unreachable')) {
@@ -33,16 +33,16 @@ export function NoRecords({
       <EmptyState
         icon={onCreateScannedRecord ? 'barcode-outline' : 'search-outline'}
         tone="neutral"
-        title={words.noMatchTitle(search)}
-        message={errorCode ? words.noMatchOfflineMessage : words.noMatchMessage(columnLabels)}
+        title={strings.noMatchTitle(search)}
+        message={errorCode ? strings.noMatchOfflineMessage : strings.noMatchMessage(columnLabels)}
         action={
           onCreateScannedRecord && {
-            label: words.createWithCode,
+            label: strings.createWithCode,
             icon: 'add',
             onPress: onCreateScannedRecord,
           }
         }
-        secondaryAction={{ label: words.showAll, onPress: onShowAll }}
+        secondaryAction={{ label: strings.showAll, onPress: onShowAll }}
       />
     );
   }
@@ -50,8 +50,10 @@ export function NoRecords({
     return (
       <LoadFailure
         errorCode={errorCode}
-        title={errorCode === 'unreachable' ? words.offlineTitle : words.loadFailed}
-        offlineMessage={isReadOnly ? words.offlineWithoutCacheReadOnly : words.offlineWithoutCache}
+        title={errorCode === 'unreachable' ? strings.offlineTitle : strings.loadFailed}
+        offlineMessage={
+          isReadOnly ? strings.offlineWithoutCacheReadOnly : strings.offlineWithoutCache
+        }
         isRetrying={isLoading}
         onRetry={onRetry}
       />
@@ -60,8 +62,8 @@ export function NoRecords({
   return (
     <EmptyState
       icon="file-tray-outline"
-      title={words.emptyTitle}
-      message={isReadOnly ? words.emptyReadOnlyMessage : words.emptyMessage}
+      title={strings.emptyTitle}
+      message={isReadOnly ? strings.emptyReadOnlyMessage : strings.emptyMessage}
     />
   );
 }

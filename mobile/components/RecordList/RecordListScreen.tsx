@@ -1,4 +1,5 @@
 import type { FormDefinition } from '@rowpad/protocol/form';
+import { findForm } from '@rowpad/protocol/formFields';
 
 import type { RootScreenProps } from '@/app/routes';
 import { CameraPermissionNotice } from '@/components/Camera/CameraPermissionNotice';
@@ -26,7 +27,7 @@ import { useRecordListScreen } from './useRecordListScreen';
 
 export function RecordListScreen({ navigation, route }: RootScreenProps<'RecordList'>) {
   const { connectionId, formId } = route.params;
-  const form = useForms(useSession(connectionId)).find(({ id }) => id === formId);
+  const form = findForm(useForms(useSession(connectionId)), formId);
   if (form)
     return <FormRecords connectionId={connectionId} form={form} onBack={navigation.goBack} />;
   return (

@@ -1,5 +1,5 @@
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { FormDefinition } from '@rowpad/protocol/form';
-import { findControlByField } from '@rowpad/protocol/formFields';
 
 import type { Formatter } from '@/format/createFormatter';
 import { getFieldLabel } from '@/format/getFieldLabel';

@@ -1,4 +1,4 @@
-import { getContentTypeOfPath } from '@rowpad/protocol/imageFormat';
+import { CONTENT_TYPE_BY_IMAGE_FORMAT, getFormatOfPath } from '@rowpad/protocol/imageFormat';
 
 import { ConnectorError } from '@/api/ConnectorError';
 import { showToast } from '@/components/ui/showToast';
@@ -21,7 +21,8 @@ export function useShareRecordPdf(session: ConnectionSession) {
   async function loadImageDataUri(image: ImageReference): Promise<string | null> {
     try {
       const path = await session.loadImage(image);
-      return `data:${getContentTypeOfPath(path)};base64,${await files.readBase64(path)}`;
+      const contentType = CONTENT_TYPE_BY_IMAGE_FORMAT[getFormatOfPath(path)];
+      return `data:${contentType};base64,${await files.readBase64(path)}`;
     } catch (error) {
       if (error instanceof ConnectorError) return null;
       throw error;

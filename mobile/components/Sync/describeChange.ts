@@ -1,4 +1,5 @@
 import type { FormDefinition } from '@rowpad/protocol/form';
+import { findForm } from '@rowpad/protocol/formFields';
 
 import type { Formatter } from '@/format/createFormatter';
 import { describeErrorCode } from '@/format/describeError';
@@ -25,7 +26,7 @@ export interface ChangeDescription {
 }
 
 function describeFailure({ code, field, formId }: ChangeFailure, { forms }: ChangeContext): string {
-  const form = forms.find(({ id }) => id === formId);
+  const form = findForm(forms, formId);
   const message = describeErrorCode(code);
   return form && field ? `${getFieldLabel(form, field)}: ${message}` : message;
 }

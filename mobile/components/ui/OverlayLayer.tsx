@@ -1,17 +1,11 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useRequiredContext } from '@/context/useRequiredContext';
 
 import { LayerStoreContext } from './OverlayHost';
+import { useBackButton } from './useBackButton';
 
 interface OverlayLayerProps {
   /** Called for Android's back button and a screen reader's escape gesture. */
@@ -51,19 +45,6 @@ export function OverlayLayer({ onClose, children }: OverlayLayerProps) {
   }, [store, id, navigation, route, onClose, children]);
 
   return null;
-}
-
-/** Subscribes once: the latest subscriber, which must be the top layer, gets the press. */
-function useBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 const styles = StyleSheet.create({ layer: { flex: 1 } });

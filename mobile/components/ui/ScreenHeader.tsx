@@ -1,12 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
 import { radii, sizes, spacing } from '@/styles/metrics';
 import { text } from '@/text';
 
 import { AppText } from './AppText';
+import { BrandGradient } from './BrandGradient';
 import { IconButton } from './IconButton';
 import { useScreenLayout } from './useScreenLayout';
 
@@ -22,7 +21,6 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, onBack, headerActions }: ScreenHeaderProps) {
-  const { colors } = useTheme();
   const { isLandscape, isNarrow, insets, sideMargin } = useScreenLayout();
   const textProps = {
     color: 'onHeader',
@@ -31,10 +29,7 @@ export function ScreenHeader({ title, subtitle, onBack, headerActions }: ScreenH
     style: styles.shrinking,
   } as const;
   return (
-    <LinearGradient
-      colors={[colors.headerStart, colors.headerEnd]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
+    <BrandGradient
       style={[
         styles.header,
         isLandscape ? styles.landscapeHeader : styles.portraitHeader,
@@ -65,7 +60,7 @@ export function ScreenHeader({ title, subtitle, onBack, headerActions }: ScreenH
         ) : null}
       </View>
       {headerActions}
-    </LinearGradient>
+    </BrandGradient>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { RecordsQuery } from '@rowpad/protocol/api';
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import type { FormRecord } from '@rowpad/protocol/record';
 
 import { Emitter } from '../async/Emitter';
-import { getOrCreate } from '../collections';
 import type { CachedPage } from '../storage/formats';
 import type { DocumentCache } from './DocumentCache';
 

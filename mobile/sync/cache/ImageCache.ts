@@ -1,8 +1,8 @@
-import { CONTENT_TYPE_BY_IMAGE_FORMAT } from '@rowpad/protocol/imageFormat';
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
+import { IMAGE_FORMATS } from '@rowpad/protocol/imageFormat';
 
 import type { ImageData } from '@/api/ConnectorClient';
 
-import { getOrCreate } from '../collections';
 import type { ConnectorChannel } from '../connections/ConnectorChannel';
 import type { ConnectionScope } from '../ConnectionScope';
 import { deriveId } from '../ids';
@@ -40,9 +40,7 @@ export class ImageCache {
 
   findPath(reference: ImageReference): string | undefined {
     const stem = this.getStem(reference);
-    return Object.keys(CONTENT_TYPE_BY_IMAGE_FORMAT)
-      .map((format) => `${stem}.${format}`)
-      .find((path) => this.index.has(path));
+    return IMAGE_FORMATS.map((format) => `${stem}.${format}`).find((path) => this.index.has(path));
   }
 
   async putImage(reference: ImageReference, { bytes, format }: ImageData): Promise<string> {

@@ -1,10 +1,10 @@
 import type { FormDefinition, Lookup } from '@rowpad/protocol/form';
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import { MAX_LOOKUP_PAGE_SIZE } from '@rowpad/protocol/limits';
 import type { LookupOption } from '@rowpad/protocol/record';
 
 import { Emitter } from '../async/Emitter';
 import { ignoreFailure } from '../async/ignoreFailure';
-import { getOrCreate } from '../collections';
 import type { ConnectorChannel } from '../connections/ConnectorChannel';
 import { getTimestamp, type ConnectionScope } from '../ConnectionScope';
 import { deriveId } from '../ids';

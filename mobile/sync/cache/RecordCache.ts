@@ -1,8 +1,8 @@
 import type { FormDefinition, SubForm } from '@rowpad/protocol/form';
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import { MAX_PAGE_SIZE } from '@rowpad/protocol/limits';
 import type { FormRecord } from '@rowpad/protocol/record';
 
-import { getOrCreate } from '../collections';
 import { getTimestamp, type ConnectionScope } from '../ConnectionScope';
 import { PAGE_FORMAT, PAGE_USAGE_FORMAT, type CachedPage } from '../storage/formats';
 import { DocumentCache } from './DocumentCache';

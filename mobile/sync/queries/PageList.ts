@@ -115,8 +115,8 @@ export class PageList {
   private confirmPage(index: number, revision: number): void {
     const page = this.pages[index];
     if (!page) return;
-    const isOutranked = page.records.some(({ key }) => this.cache.findCopy(key)?.page !== page);
-    if (isOutranked || this.cache.writeRevision > page.revision)
+    const hasOtherCopy = page.records.some(({ key }) => this.cache.findCopy(key)?.page !== page);
+    if (hasOtherCopy || this.cache.writeRevision > page.revision)
       this.storePage(index, { ...page, revision });
   }
 
@@ -131,14 +131,14 @@ export class PageList {
     if (insert) await ignoreFailure(insert);
     if (!this.isReachable(index) || query.after !== this.createQuery(index).after) return;
     // A read that began before a write ranks below it, and is repeated.
-    const isOvertaken = this.cache.writeRevision > startRevision;
+    const isOlderThanWrite = this.cache.writeRevision > startRevision;
     this.storePage(index, {
       records,
       nextCursor,
       key: query.key ?? null,
       after: query.after ?? null,
-      etag: isOvertaken ? null : etag,
-      revision: isOvertaken ? startRevision : this.cache.createRevision(),
+      etag: isOlderThanWrite ? null : etag,
+      revision: isOlderThanWrite ? startRevision : this.cache.createRevision(),
       fetchedAt: getTimestamp(this.context.services.clock),
     });
   }

@@ -1,10 +1,10 @@
 import type { SubForm } from '@rowpad/protocol/form';
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Unsubscribe } from '@/device/types';
 import type { LocalRecord } from '@/models/LocalRecord';
 
-import { getOrCreate } from '../collections';
 import type { SessionContext } from '../SessionContext';
 import type { LiveQuery, RecordDetail } from '../types';
 import { createChildrenQuery } from './createChildrenQuery';

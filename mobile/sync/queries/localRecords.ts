@@ -1,3 +1,4 @@
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import type { FormRecord } from '@rowpad/protocol/record';
 
 import type { LocalRecord } from '@/models/LocalRecord';
@@ -23,9 +24,7 @@ export function resolveKey(context: SessionContext, formId: string, key: string)
 }
 
 function getUnchangedRecord(serverRecord: FormRecord): LocalRecord {
-  const record = unchangedRecords.get(serverRecord) ?? { ...serverRecord, pending: null };
-  unchangedRecords.set(serverRecord, record);
-  return record;
+  return getOrCreate(unchangedRecords, serverRecord, () => ({ ...serverRecord, pending: null }));
 }
 
 /** A saved record shows the state of its whole entry, which includes its children. */

@@ -1,9 +1,9 @@
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import type { FormRecord } from '@rowpad/protocol/record';
 
 import { compareKeyValues } from '@/models/recordOrder';
 
 import type { FormCache, RecordSelector } from '../cache/FormCache';
-import { getOrCreate } from '../collections';
 import type { SessionContext } from '../SessionContext';
 import type { CachedPage } from '../storage/formats';
 

@@ -1,4 +1,5 @@
-import { getOrCreate } from '../collections';
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
+
 import { getResult, isDone, isFinished, type QueuedChange, type QueueEntry } from './queueEntry';
 
 const RECENT_ENTRY_COUNT = 20;

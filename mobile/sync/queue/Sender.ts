@@ -1,6 +1,7 @@
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
+
 import { convertToConnectorError, type ConnectorError } from '@/api/ConnectorError';
 
-import { getOrCreate } from '../collections';
 import { isOfflineCode } from '../connections/ConnectorChannel';
 import type { SessionContext } from '../SessionContext';
 import type { QueueState } from '../types';

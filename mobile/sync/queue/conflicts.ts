@@ -1,4 +1,5 @@
-import { findControlByField, getWritableFields, isImageControl } from '@rowpad/protocol/formFields';
+import { findControlByField } from '@rowpad/protocol/findControlByField';
+import { getWritableFields, isImageControl } from '@rowpad/protocol/formFields';
 import type { FieldValues, FormRecord } from '@rowpad/protocol/record';
 
 import type { Conflict } from '@/models/ChangeSummary';

@@ -1,9 +1,7 @@
-import type { LocalRecord } from '@/models/LocalRecord';
+import type { LocalRecord, RecordContent } from '@/models/LocalRecord';
 
 import { filterFields } from '../collections';
 import type { QueuedChange } from './queueEntry';
-
-type RecordContent = Pick<LocalRecord, 'values' | 'lookupTexts'>;
 
 export const EMPTY_CONTENT: RecordContent = { values: {}, lookupTexts: {} };
 

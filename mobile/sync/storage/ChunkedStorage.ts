@@ -1,8 +1,9 @@
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
+
 import type { KeyValueStorage } from '@/device/types';
 
 import { ignoreFailure } from '../async/ignoreFailure';
 import { Semaphore } from '../async/Semaphore';
-import { getOrCreate } from '../collections';
 
 const KEY_PREFIX = 'sync/';
 /** At most 1.5 MB of UTF-8. Android cannot read back a value above 2 MB. */

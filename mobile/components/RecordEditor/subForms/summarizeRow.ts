@@ -1,9 +1,10 @@
 import { getFormIndex } from '@rowpad/protocol/expression/FormIndex';
+import { findControlByField } from '@rowpad/protocol/findControlByField';
 import type { Control, FormDefinition } from '@rowpad/protocol/form';
 
 import type { EvaluatedRecord } from '@/editor/EditEvaluator';
 import { findFormulaInputs } from '@/editor/formulaInputs';
-import { findFieldControl, isNumberInput } from '@/editor/inputValues';
+import { isNumberInput } from '@/editor/inputValues';
 import { createRecordSnapshot } from '@/editor/recordSnapshot';
 import type { Formatter } from '@/format/createFormatter';
 import { formatFormulaResult } from '@/format/formatFormulaResult';
@@ -40,7 +41,7 @@ export function summarizeRow(row: EvaluatedRecord, linkField: string, formatter:
   const formatField = (field: string) => formatter.formatField(form, record, field);
   // A bare number or Yes says nothing without its label.
   const formatLabelledField = (field: string) =>
-    isNumberInput(findFieldControl(form, field)) || typeof record.values[field] === 'boolean'
+    isNumberInput(findControlByField(form, field)) || typeof record.values[field] === 'boolean'
       ? `${getFieldLabel(form, field)} ${formatField(field)}`
       : formatField(field);
 
