@@ -1,4 +1,5 @@
 import { closeSync, fdatasync, openSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { z } from 'zod';
@@ -42,6 +43,7 @@ const journalEntrySchema = z.object({
 });
 
 export type JournalEntry = z.infer<typeof journalEntrySchema>;
+type Write = () => unknown;
 type StoredStamp = Stamp & { rowIndex: number; rowVersion: string };
 
 const syncFileData = promisify(fdatasync);
@@ -66,7 +68,7 @@ function prepareStatements(database: StateDatabase) {
  * The id and outcome of every change that reached the source, and the last writer of each row.
  * It lives on disk and is never pruned: a phone may resend an id after any time offline.
  *
- * A write survives the death of the process once it returns. Only an intent must also survive a
+ * A write survives the death of the process once it resolves. Only an intent must also survive a
  * power cut, because every later state can be derived from it. So SQLite does not sync each commit,
  * which would block the event loop; concurrent intents share one asynchronous sync of its log.
  */
@@ -75,13 +77,16 @@ export class Journal {
   private readonly statements: ReturnType<typeof prepareStatements>;
   private readonly logDescriptor: number;
   private readonly syncLog = coalesceCalls(() => syncFileData(this.logDescriptor));
-  private readonly runAtomically: (work: () => void) => void;
+  private readonly runAtomically: (writes: Write[]) => void;
+  private batch?: { writes: Write[]; commit: Promise<void> };
 
   constructor(dataDirectory: string) {
     this.database = openStateDatabase(dataDirectory, JOURNAL_DEFINITION);
     this.database.pragma('synchronous = NORMAL');
     this.statements = prepareStatements(this.database);
-    this.runAtomically = this.database.transaction((work: () => void) => work());
+    this.runAtomically = this.database.transaction((writes: Write[]) => {
+      for (const write of writes) write();
+    });
     this.logDescriptor = openSync(`${this.database.name}-wal`, 'r+');
   }
 
@@ -96,24 +101,25 @@ export class Journal {
 
   /** Resolves once the entry is on stable storage. */
   async openEntry({ changeId, payloadHash, intent }: JournalEntry): Promise<void> {
-    this.statements.insertChange.run(changeId, payloadHash, JSON.stringify(intent));
+    const json = JSON.stringify(intent);
+    await this.commitWrite(() => this.statements.insertChange.run(changeId, payloadHash, json));
     await this.syncLog();
   }
 
-  markApplied({ changeId, intent }: JournalEntry): void {
-    this.runAtomically(() => {
+  markApplied({ changeId, intent }: JournalEntry): Promise<void> {
+    return this.commitWrite(() => {
       this.statements.updateState.run('applied', changeId);
       this.writeStamp(intent);
     });
   }
 
-  markUncertain({ changeId }: JournalEntry): void {
-    this.statements.updateState.run('uncertain', changeId);
+  markUncertain({ changeId }: JournalEntry): Promise<void> {
+    return this.commitWrite(() => this.statements.updateState.run('uncertain', changeId));
   }
 
   /** Forgets a change that was not applied, so that it runs anew when it is resent. */
-  deleteEntry({ changeId }: JournalEntry): void {
-    this.statements.deleteChange.run(changeId);
+  deleteEntry({ changeId }: JournalEntry): Promise<void> {
+    return this.commitWrite(() => this.statements.deleteChange.run(changeId));
   }
 
   /** By index in `rows`, the stamp of each row that nobody has changed since it was stamped. */
@@ -129,6 +135,20 @@ export class Journal {
   close(): void {
     closeSync(this.logDescriptor);
     this.database.close();
+  }
+
+  /** The writes of one turn of the event loop share a transaction, and succeed or fail together. */
+  private commitWrite(write: Write): Promise<void> {
+    if (!this.batch) {
+      const writes: Write[] = [];
+      const commit = setImmediate().then(() => {
+        this.batch = undefined;
+        this.runAtomically(writes);
+      });
+      this.batch = { writes, commit };
+    }
+    this.batch.writes.push(write);
+    return this.batch.commit;
   }
 
   private writeStamp({ table, before, after, updatedAt, updatedBy }: Intent): void {

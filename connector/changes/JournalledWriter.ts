@@ -56,8 +56,11 @@ export class JournalledWriter {
       if (isPermanentRefusal(error)) outcome = 'not_applied';
       throw error;
     } finally {
-      releaseRows?.();
-      if (entry) this.recordOutcome(entry, outcome);
+      try {
+        if (entry) await this.recordOutcome(entry, outcome);
+      } finally {
+        releaseRows?.();
+      }
     }
   }
 
@@ -83,17 +86,22 @@ export class JournalledWriter {
 
   private async resolveEntries(): Promise<void> {
     for (const entry of [...this.unresolvedEntries]) {
-      this.recordOutcome(entry, await findIntentOutcome(this.source, entry.intent));
+      await this.recordOutcome(entry, await findIntentOutcome(this.source, entry.intent));
     }
   }
 
   /** The entry stays unresolved if its outcome is pending, or if the journal cannot be written. */
-  private recordOutcome(entry: JournalEntry, outcome: IntentOutcome): void {
-    this.unresolvedEntries.add(entry);
-    if (outcome === 'pending') return;
-    if (outcome === 'applied') this.journal.markApplied(entry);
-    else if (outcome === 'uncertain') this.journal.markUncertain(entry);
-    else this.journal.deleteEntry(entry);
-    this.unresolvedEntries.delete(entry);
+  private async recordOutcome(entry: JournalEntry, outcome: IntentOutcome): Promise<void> {
+    let isResolved = false;
+    try {
+      if (outcome === 'pending') return;
+      if (outcome === 'applied') await this.journal.markApplied(entry);
+      else if (outcome === 'uncertain') await this.journal.markUncertain(entry);
+      else await this.journal.deleteEntry(entry);
+      isResolved = true;
+    } finally {
+      if (isResolved) this.unresolvedEntries.delete(entry);
+      else this.unresolvedEntries.add(entry);
+    }
   }
 }

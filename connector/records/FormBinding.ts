@@ -35,6 +35,8 @@ export class FormBinding {
   readonly form: FormDefinition;
   readonly table: TableSchema;
   readonly selection: RowSelection;
+  /** `selection`, for rows that are only serialized. */
+  readonly pageSelection: RowSelection;
   readonly readableColumns: ReadonlyMap<string, ColumnSchema>;
   readonly writableFields: ReadonlySet<string>;
   /** The `childField` of each sub form whose child this form is. */
@@ -80,6 +82,10 @@ export class FormBinding {
       columns: [...selectedColumns].flatMap((column) => column?.name ?? []),
       lookups: [...this.lookupsByControlId.values()].map(({ join }) => join),
     };
+    const forwardedColumns = columns
+      .filter((column) => column !== updatedAt && column !== updatedBy)
+      .flatMap(({ name }) => (this.findConvertingControl(name) ? [] : name));
+    this.pageSelection = { ...this.selection, forwardedColumns };
     this.isStoredAsShown =
       this.selection.columns.length === columns.length &&
       columns.every(({ name }) => !this.findConvertingControl(name));
@@ -89,12 +95,12 @@ export class FormBinding {
     return this.form.readOnly === true || this.table.isReadOnly;
   }
 
-  /** The readable fields of a stored row, each in the type of its control. */
+  /** The readable fields in `storedValues`, each in the type of its control. */
   getRecordValues(storedValues: FieldValues): FieldValues {
     if (this.isStoredAsShown) return storedValues;
     const values: FieldValues = {};
-    for (const field of this.readableColumns.keys()) {
-      values[field] = this.getRecordValue(field, storedValues[field] ?? null);
+    for (const [field, storedValue] of Object.entries(storedValues)) {
+      if (this.readableColumns.has(field)) values[field] = this.getRecordValue(field, storedValue);
     }
     return values;
   }

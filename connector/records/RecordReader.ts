@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import type { LookupPage, RecordPage } from '@rowpad/protocol/api';
+import type { LookupPage } from '@rowpad/protocol/api';
 import type { FormRecord } from '@rowpad/protocol/record';
 
 import type { Journal } from '../changes/Journal';
@@ -14,7 +14,8 @@ import {
 } from './createRowQuery';
 import type { FormBinding } from './FormBinding';
 import { createLookupOptions } from './lookups';
-import { encodeRowKey } from './rowKey';
+import { encodeCursor, encodeRowKey } from './rowKey';
+import { serializePage } from './serializePage';
 import { getStamp, type Stamp } from './stamps';
 
 /** A page serialized once, so that any number of watchers can be sent the same bytes. */
@@ -53,11 +54,11 @@ export class RecordReader {
     signal?: AbortSignal,
   ): Promise<SerializedPage> {
     const query = createRowQuery(binding, request);
-    const { rows, nextCursor } = await this.readRowPage(binding.selection, query, signal);
-    const page: RecordPage = { records: this.createRecords(binding, rows), nextCursor };
-    const body = Buffer.from(JSON.stringify(page));
+    const { rows, nextCursor } = await this.readRowPage(binding.pageSelection, query, signal);
+    const records = this.createRecords(binding, rows);
+    const body = serializePage({ records, nextCursor }, rows);
     const etag = `"${hash('sha1', body, 'base64url')}"`;
-    return { body, etag, recordKeys: page.records.map(({ key }) => key) };
+    return { body, etag, recordKeys: records.map(({ key }) => key) };
   }
 
   async readRecord(binding: FormBinding, key: RowKey): Promise<FormRecord | null> {
@@ -95,6 +96,6 @@ export class RecordReader {
     const { limit } = query;
     const rows = await this.source.readRows(selection, { ...query, limit: limit + 1 }, signal);
     const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-    return { rows: rows.slice(0, limit), nextCursor: lastRow ? encodeRowKey(lastRow.key) : null };
+    return { rows: rows.slice(0, limit), nextCursor: lastRow ? encodeCursor(lastRow.key) : null };
   }
 }

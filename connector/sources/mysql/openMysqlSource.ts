@@ -31,8 +31,8 @@ export function openMysqlSource(url: string): Source {
     identityQuery: { sql: 'select last_insert_id()', isInSameBatch: false },
     convertToText,
     search: {
-      createPattern: createSearchPattern,
-      matchPattern: (text, pattern) => sql`${text} collate utf8mb4_bin regexp ${pattern}`,
+      createPatterns: (foldedText) => [createSearchPattern(foldedText)],
+      matchPatterns: (text, getPattern) => sql`${text} collate utf8mb4_bin regexp ${getPattern(0)}`,
     },
     digestBlob: (reference) => sql`left(sha2(${reference}, 256), 32)`,
   };

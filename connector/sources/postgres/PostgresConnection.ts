@@ -127,12 +127,12 @@ export class PostgresConnection implements SqlConnection {
   beginTransaction(): Promise<unknown> {
     this.socket.cork();
     process.nextTick(() => this.socket.uncork());
-    this.sendQuery({ text: 'begin', rowMode: 'array' }).catch(() => this.close());
+    this.sendQuery('begin').catch(() => this.close());
     return Promise.resolve();
   }
 
   async endTransaction(action: 'commit' | 'rollback'): Promise<void> {
-    const { command } = await this.sendQuery({ text: action, rowMode: 'array' });
+    const { command } = await this.sendQuery(action);
     // COMMIT after a failed statement succeeds, as a ROLLBACK.
     if (command !== action.toUpperCase()) {
       throw new DriverError({ code: 'source_refused', detail: 'the transaction was aborted' });
@@ -152,13 +152,13 @@ export class PostgresConnection implements SqlConnection {
   }
 
   private async sendQuery(
-    query: pg.QueryArrayConfig<SqlValue[]>,
+    query: pg.QueryArrayConfig<SqlValue[]> | string,
   ): Promise<pg.QueryArrayResult<SqlValue[]>> {
     this.pendingQueryCount += 1;
     try {
       return await this.client.query<SqlValue[], SqlValue[]>(query);
     } catch (error) {
-      throw this.handleError(error, query.name);
+      throw this.handleError(error, typeof query === 'string' ? undefined : query.name);
     } finally {
       this.pendingQueryCount -= 1;
     }

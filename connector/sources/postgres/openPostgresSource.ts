@@ -3,12 +3,25 @@ import { PostgresQueryCompiler, sql } from 'kysely';
 
 import type { Source } from '../Source';
 import { checkServerUrl } from '../sql/checkServerUrl';
-import { createSearchPattern } from '../sql/createSearchPattern';
+import { createLikePrefilter, createSearchPattern } from '../sql/createSearchPattern';
 import { referenceColumn, selectColumn } from '../sql/fragments';
 import type { Sql, SqlColumn, SqlDialect, SqlTable } from '../sql/SqlDialect';
 import { SqlSource } from '../sql/SqlSource';
 import { PostgresConnection } from './PostgresConnection';
 import { readPostgresTables } from './readPostgresTables';
+
+/** The types whose text is already canonical, and bool. `nativeType` starts with the name. */
+const JSON_TYPE_PATTERN = /^(?:text|varchar|int[248]|numeric|date|uuid|bool) /;
+
+/** A number is cast too: as a JSON number it would be rounded by its reader. */
+function buildJsonObject(table: SqlTable, columns: SqlColumn[]): Sql {
+  const fields = columns.map((column) => {
+    const { name, dataType } = column.schema;
+    const cast = sql.raw(dataType === 'bool' ? '' : '::text');
+    return sql`${referenceColumn(table, column)}${cast} as ${sql.id(name)}`;
+  });
+  return sql`(select row_to_json(rowpad_values.*) from (select ${sql.join(fields)}) rowpad_values)`;
+}
 
 /** Columns keep their ordinals, so that adding or dropping an empty one changes no hash. */
 function hashColumns(table: SqlTable, columns: SqlColumn[]): Sql {
@@ -25,6 +38,16 @@ function convertToText(reference: Sql, column: SqlColumn): Sql {
   return isBinary
     ? sql`encode(${reference}, 'hex')`
     : sql`${selectColumn(reference, column)}::text`;
+}
+
+/**
+ * LIKE rejects most rows at half the cost of the regular expression. CASE fixes that order, and
+ * lets the server reuse one plan for every search text. A nondeterministic collation supports no
+ * pattern matching, and under "C" lower() changes ASCII letters only.
+ */
+function matchPatterns(text: Sql, getPattern: (index: number) => Sql): Sql {
+  const operand = sql`${text} collate "C"`;
+  return sql`case when lower(${operand}) like ${getPattern(0)} then ${operand} ~ ${getPattern(1)} end`;
 }
 
 /** The server refuses a parameter with a character that its encoding, such as WIN1251, lacks. */
@@ -52,12 +75,17 @@ export function openPostgresSource(url: string): Source {
     defaultValuesClause: sql`default values`,
     convertToText,
     search: {
-      createPattern: (foldedText) =>
+      createPatterns: (foldedText) => [
+        createLikePrefilter(foldedText),
         createSearchPattern(foldedText, (spelling) => isStorable(spelling, serverEncoding)),
-      // A nondeterministic collation supports no pattern matching.
-      matchPattern: (text, pattern) => sql`${text} collate "C" ~ ${pattern}`,
+      ],
+      matchPatterns,
     },
     hashColumns,
+    json: {
+      supportsColumn: (column) => JSON_TYPE_PATTERN.test(column.nativeType),
+      buildObject: buildJsonObject,
+    },
     digestBlob: (reference) => sql`md5(${reference})`,
     transactionIds: { expression: 'txid_current()', statusQuery: 'select txid_status($1)' },
   };

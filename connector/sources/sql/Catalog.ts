@@ -26,6 +26,7 @@ export interface ResolvedSelection {
   /** `keyColumns` include the primary key. */
   isKeyEnforced: boolean;
   columns: SqlColumn[];
+  forwardedColumns: SqlColumn[];
   lookups: ResolvedLookup[];
   statements: LRUCache<string, CompiledStatement>;
 }
@@ -80,6 +81,7 @@ export class Catalog {
         table.primaryKey.length > 0 &&
         table.primaryKey.every((name) => selection.keyColumns.includes(name)),
       columns: selection.columns.map((name) => findColumn(table, name)),
+      forwardedColumns: selection.forwardedColumns?.map((name) => findColumn(table, name)) ?? [],
       lookups: selection.lookups.map((lookup) => {
         const lookupTable = this.findTable(lookup.table);
         return {

@@ -25,6 +25,8 @@ export interface SqlColumn {
   /** Differs whenever `codec` does. */
   nativeType: string;
   codec: ColumnCodec;
+  /** The column's DEFAULT, as SQL that a SELECT can evaluate. Empty if there is none. */
+  defaultExpression?: string;
   /** Columns of different families are compared as text. */
   typeFamily?: string;
   parameterType?: ParameterType;
@@ -77,11 +79,18 @@ export interface SqlDialect {
   convertToText(reference: Sql, column: SqlColumn): Sql;
   /** Without it, the connection's worker filters batches of rows. */
   search?: {
-    createPattern(foldedText: string): string;
-    matchPattern(text: Sql, pattern: Sql): Sql;
+    createPatterns(foldedText: string): string[];
+    /** `getPattern` returns the parameter for an index of `createPatterns`' result. */
+    matchPatterns(text: Sql, getPattern: (index: number) => Sql): Sql;
   };
   /** Without it, every column is fetched and hashed by the connector. */
   hashColumns?(table: SqlTable, columns: SqlColumn[]): Sql;
+  /** Serializes a row's forwarded columns in the database. Requires `hashColumns`. */
+  json?: {
+    /** Whether `buildObject` yields the canonical value of `column` without its codec. */
+    supportsColumn(column: SqlColumn): boolean;
+    buildObject(table: SqlTable, columns: SqlColumn[]): Sql;
+  };
   /** Without it, the connection's worker hashes the blob. */
   digestBlob?(reference: Sql): Sql;
   transactionIds?: {

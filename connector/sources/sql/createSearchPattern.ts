@@ -45,3 +45,17 @@ export function createSearchPattern(
   });
   return groups.join('');
 }
+
+/**
+ * A LIKE pattern for text whose ASCII letters are in lower case. It accepts everything that
+ * `createSearchPattern` matches, and more: a character with other spellings becomes a wildcard.
+ */
+export function createLikePrefilter(foldedText: string): string {
+  const parts = [...foldedText].map((character) => {
+    const hasOtherSpellings = getSpellings(character).some(
+      (spelling) => spelling !== character && !/^[A-Z]$/.test(spelling),
+    );
+    return hasOtherSpellings ? '%' : character.replace(/[\\%_]/, '\\$&');
+  });
+  return `%${parts.join('')}%`;
+}

@@ -35,7 +35,7 @@ export function encodeQuery(selection: ResolvedSelection, query: RowQuery): Bind
   }
   if (query.search && selection.dialect.search) {
     if (query.search.text.includes('\0')) return undefined;
-    bindings.search = [selection.dialect.search.createPattern(foldSearchText(query.search.text))];
+    bindings.search = selection.dialect.search.createPatterns(foldSearchText(query.search.text));
   }
   return bindings;
 }

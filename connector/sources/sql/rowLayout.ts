@@ -19,14 +19,17 @@ export type BlobMode = 'digest' | 'length';
 
 /**
  * The result columns of a row, in order: scalar columns (the key first), blob columns, the texts
- * of each lookup, the hash of the scalar columns if the engine computes it, and the row identity.
+ * of each lookup, the hash of the scalar columns if the engine computes it, the object of the JSON
+ * columns if there are any, and the row identity.
  */
 export interface RowLayout {
   scalarColumns: SqlColumn[];
   blobColumns: SqlColumn[];
-  /** The selected columns, each with its index in the result. */
+  jsonColumns: SqlColumn[];
+  /** The other selected columns, each with its index in the result. */
   valueEntries: { column: SqlColumn; index: number }[];
   hashIndex: number;
+  jsonIndex: number;
   identityIndex: number;
 }
 
@@ -36,18 +39,25 @@ const isBlob = (column: SqlColumn) => column.schema.dataType === 'blob';
 const isScalar = (column: SqlColumn) => !isBlob(column);
 
 function createRowLayout(selection: ResolvedSelection): RowLayout {
-  const { dialect, table, keyColumns, columns, lookups } = selection;
+  const { dialect, table, keyColumns, forwardedColumns, lookups } = selection;
+  const jsonColumns = forwardedColumns.filter(
+    (column) => !keyColumns.includes(column) && dialect.json?.supportsColumn(column),
+  );
+  const columns = selection.columns.filter((column) => !jsonColumns.includes(column));
   const fetchedColumns = (dialect.hashColumns ? columns : table.columns).filter(isScalar);
   const scalarColumns = [...new Set([...keyColumns, ...fetchedColumns])];
   const blobColumns = table.columns.filter(isBlob);
   const resultColumns = [...scalarColumns, ...blobColumns];
   const hashIndex = resultColumns.length + lookups.flatMap((lookup) => lookup.textColumns).length;
+  const jsonIndex = hashIndex + (dialect.hashColumns ? 1 : 0);
   return {
     scalarColumns,
     blobColumns,
+    jsonColumns,
     valueEntries: columns.map((column) => ({ column, index: resultColumns.indexOf(column) })),
     hashIndex,
-    identityIndex: hashIndex + (dialect.hashColumns ? 1 : 0),
+    jsonIndex,
+    identityIndex: jsonIndex + (jsonColumns.length > 0 ? 1 : 0),
   };
 }
 
@@ -62,7 +72,7 @@ export function buildRowResults(
   blobMode: BlobMode,
 ): { results: Sql[]; digestIndexes: number[] } {
   const { dialect, table, lookups } = selection;
-  const { scalarColumns, blobColumns } = getRowLayout(selection);
+  const { scalarColumns, blobColumns, jsonColumns } = getRowLayout(selection);
   const results = [
     ...scalarColumns.map((column) => selectColumn(referenceColumn(table, column), column)),
     ...blobColumns.map((column) => {
@@ -77,6 +87,9 @@ export function buildRowResults(
     ),
   ];
   if (dialect.hashColumns) results.push(dialect.hashColumns(table, table.columns.filter(isScalar)));
+  if (dialect.json && jsonColumns.length > 0) {
+    results.push(dialect.json.buildObject(table, jsonColumns));
+  }
   if (table.rowIdentity && blobColumns.length > 0) results.push(table.rowIdentity);
   const isHashedByWorker = blobMode === 'digest' && !dialect.digestBlob;
   const blobIndexes = blobColumns.map((_, index) => scalarColumns.length + index);
@@ -115,11 +128,10 @@ function computeRowVersion(
   layout: RowLayout,
   row: SqlValue[],
 ): string {
-  const scalarParts = selection.dialect.hashColumns
-    ? [String(row[layout.hashIndex])]
-    : serializeColumns(layout.scalarColumns, row, 0);
+  const scalarHash = selection.dialect.hashColumns && String(row[layout.hashIndex]);
   const blobParts = serializeColumns(layout.blobColumns, row, layout.scalarColumns.length);
-  if (selection.dialect.hashColumns && blobParts.length === 0) return scalarParts.join();
+  if (scalarHash && blobParts.length === 0) return scalarHash;
+  const scalarParts = scalarHash ? [scalarHash] : serializeColumns(layout.scalarColumns, row, 0);
   return computeDigest([...scalarParts, ...blobParts].sort().join('\0'));
 }
 
@@ -138,5 +150,7 @@ export function decodeRow(selection: ResolvedSelection, resultRow: SqlValue[]): 
     if (texts.length > 0) lookupTexts[column.schema.name] = texts.join(' ');
   }
   const rowVersion = computeRowVersion(selection, layout, resultRow);
-  return { key: decodeKey(selection, resultRow), values, lookupTexts, rowVersion };
+  const row: SourceRow = { key: decodeKey(selection, resultRow), values, lookupTexts, rowVersion };
+  if (layout.jsonColumns.length > 0) row.valuesJson = String(resultRow[layout.jsonIndex]);
+  return row;
 }

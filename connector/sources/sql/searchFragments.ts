@@ -58,16 +58,16 @@ export function buildSearchCondition(selection: ResolvedSelection, columns: SqlC
   const { dialect, table } = selection;
   const { search } = dialect;
   if (!search) throw new Error('buildSearchCondition requires dialect.search');
-  const pattern = createParameter('search', 0);
+  const getPattern = (index: number) => createParameter('search', index);
   const conditions = columns.map((column) => {
     const lookup = findLookup(selection, column);
     if (!lookup) {
       const text = dialect.convertToText(referenceColumn(table, column), column);
-      return search.matchPattern(text, pattern);
+      return search.matchPatterns(text, getPattern);
     }
     const { own, foreign } = getLookupOperands(selection, lookup);
     const texts = convertLookupTexts(selection, lookup).map((text) => sql`nullif(${text}, '')`);
-    const match = search.matchPattern(sql`concat_ws(' ', ${sql.join(texts)})`, pattern);
+    const match = search.matchPatterns(sql`concat_ws(' ', ${sql.join(texts)})`, getPattern);
     return sql`${own} in (select ${foreign} from ${referenceLookupTable(lookup)} where ${match})`;
   });
   return joinConditions(conditions, 'or');
