@@ -16,9 +16,12 @@ const VARIANTS = {
   'large-text': {},
 };
 
-/** A browser has no system font scale, so this doubles every text's size in the page. */
+/**
+ * A browser has no system font scale, so this doubles every text's size in the page. It is harsher
+ * than a phone, where the header's text is capped and layouts follow the scale.
+ */
 function doubleTextSizes() {
-  const elements = [...document.querySelectorAll('[dir], input, textarea')].filter(
+  const elements = [...document.querySelectorAll('[dir], [dir] span, input, textarea')].filter(
     (element) =>
       !element.dataset.isScaled && !/ionicons/i.test(getComputedStyle(element).fontFamily),
   );
