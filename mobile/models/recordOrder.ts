@@ -20,7 +20,9 @@ export function compareKeyValues(
       NUMBER_PATTERN.test(left) &&
       NUMBER_PATTERN.test(right) &&
       findControlByField(form, field)?.dataType !== 'string';
-    return compareValues(left, right, isNumeric ? 'decimal' : 'string');
+    if (!isNumeric) return compareValues(left, right, 'string');
+    // Only keys that round to the same double need the slow, exact comparison.
+    return Math.sign(Number(left) - Number(right)) || compareValues(left, right, 'decimal');
   }
   return 0;
 }

@@ -51,12 +51,13 @@ export function createRecordListQuery(
 
   async function loadMore(): Promise<void> {
     const pageList = getPageList();
-    if (!pageList || isLoadingMore || !runner.store.getState().data?.hasMore) return;
+    const { data } = runner.store.getState();
+    if (!pageList || isLoadingMore || !data?.hasMore) return;
     const nextIndex = pageList.pages.length;
     pageList.appendCachedPages(nextIndex + 1);
     if (pageList.pages.length > nextIndex) return runner.publish();
     isLoadingMore = true;
-    runner.publish();
+    runner.store.setState({ data: { ...data, isLoadingMore } });
     try {
       await pageList.readPages(nextIndex, nextIndex);
       isLoadingMore = false;

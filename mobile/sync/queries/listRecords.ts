@@ -45,11 +45,11 @@ export function listRecords(
     ? cachedRecords.filter(isMatch).sort(compare)
     : mergeServerRecords({ cache, pages, hasMore, compare, isMatch });
 
-  const listedKeys = new Set(serverRecords.map(({ key }) => key));
+  const pendingKeys = context.queue.index.listPendingKeys(formId);
+  const listedKeys = new Set(pendingKeys.length > 0 ? serverRecords.map(({ key }) => key) : []);
   const isUnlistedShown = (key: string) =>
     !listedKeys.has(key) &&
     (isFromWholeCache || search !== '' || isLocalOnly(context, formId, key));
-  const pendingKeys = context.queue.index.listPendingKeys(formId);
   const unlistedRecords = pendingKeys
     .filter(isUnlistedShown)
     .flatMap((key) => findLocalRecord(context, formId, key) ?? [])

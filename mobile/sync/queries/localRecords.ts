@@ -106,8 +106,13 @@ export function reuseRecord(
 
 export function reuseRecords(records: LocalRecord[], previous: LocalRecord[] | null | undefined) {
   if (!previous) return records;
-  const previousByKey = new Map(previous.map((record) => [record.key, record]));
-  const reused = records.map((record) => reuseRecord(record, previousByKey.get(record.key)));
+  let previousByKey: Map<string, LocalRecord> | undefined;
+  const reused = records.map((record, index) => {
+    // A further page leaves every earlier record at its index.
+    if (record === previous[index]) return record;
+    previousByKey ??= new Map(previous.map((it) => [it.key, it]));
+    return reuseRecord(record, previousByKey.get(record.key));
+  });
   const isEqual =
     reused.length === previous.length && reused.every((it, index) => it === previous[index]);
   return isEqual ? previous : reused;

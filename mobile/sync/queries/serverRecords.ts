@@ -43,14 +43,16 @@ interface MergeOptions {
 
 /** By page: the matching records in its range that were written or read after it. */
 function groupLaterRecords({ cache, pages, hasMore, compare, isMatch }: MergeOptions) {
-  const listedKeys = new Set(pages.flatMap(({ records }) => records.map(({ key }) => key)));
   const oldestRevision = Math.min(...pages.map(({ revision }) => revision));
   const isInRange = (page: CachedPage, record: FormRecord) => {
     const lastRecord = page.records.at(-1);
     return (page === pages.at(-1) && !hasMore) || (lastRecord && compare(record, lastRecord) <= 0);
   };
   const recordsByPage = new Map<CachedPage, FormRecord[]>();
-  for (const { key, revision } of cache.listSinglePages(oldestRevision)) {
+  const singlePages = cache.listSinglePages(oldestRevision);
+  if (singlePages.length === 0) return recordsByPage;
+  const listedKeys = new Set(pages.flatMap(({ records }) => records.map(({ key }) => key)));
+  for (const { key, revision } of singlePages) {
     const record = key === null ? null : cache.findCopy(key)?.record;
     if (!record || listedKeys.has(record.key) || !isMatch(record)) continue;
     const page = pages.find((candidate) => isInRange(candidate, record));
@@ -69,11 +71,14 @@ export function mergeServerRecords(options: MergeOptions): FormRecord[] {
     if (copy.record?.rowVersion === record.rowVersion) return copy.record;
     return copy.record && isMatch(copy.record) ? copy.record : [];
   };
-  const records = pages.flatMap((page) => {
-    const pageRecords = page.records.flatMap((record) => getLatestCopy(record, page));
-    const laterRecords = laterRecordsByPage.get(page);
-    return laterRecords ? [...pageRecords, ...laterRecords].sort(compare) : pageRecords;
-  });
   // Neighbouring pages overlap until both have been read again after a delete.
-  return [...new Map(records.map((record) => [record.key, record])).values()];
+  const recordsByKey = new Map<string, FormRecord>();
+  for (const page of pages) {
+    const records = page.records.flatMap((record) => getLatestCopy(record, page));
+    const laterRecords = laterRecordsByPage.get(page);
+    for (const record of laterRecords ? [...records, ...laterRecords].sort(compare) : records) {
+      recordsByKey.set(record.key, record);
+    }
+  }
+  return [...recordsByKey.values()];
 }

@@ -42,8 +42,8 @@ export class QueueIndex {
   }
 
   listRecordItems(formId: string, key: string): QueueItem[] {
-    const changeIds = this.changeIdsByRecord.get(formId)?.get(key) ?? [];
-    return [...changeIds].flatMap((changeId) => this.items.get(changeId) ?? []);
+    const changeIds = this.changeIdsByRecord.get(formId)?.get(key);
+    return changeIds ? [...changeIds].flatMap((changeId) => this.items.get(changeId) ?? []) : [];
   }
 
   listPendingKeys(formId: string): string[] {
