@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { createFormulaCell, createTableXml, openWorkbook } from './testing/buildWorkbook';
+import { createFormulaCell, createTableXml } from './testing/buildWorkbook';
+import { openWorkbook } from './testing/openWorkbook';
 
 const HEADER = ['Id', 'Qty', 'Price', 'Discount', 'Note', 'Total', 'Net'];
 

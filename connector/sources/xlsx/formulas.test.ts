@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { findReferences, shiftFormula } from './formulaText';
-import { createFormulaCell, createTableXml, openWorkbook } from './testing/buildWorkbook';
+import { createFormulaCell, createTableXml } from './testing/buildWorkbook';
+import { openWorkbook } from './testing/openWorkbook';
 
 const HEADER = ['Id', 'Qty', 'Double'];
 const ROWS = [

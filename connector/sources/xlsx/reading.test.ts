@@ -10,9 +10,9 @@ import {
   createFormulaCell,
   createStyledCell,
   createTableXml,
-  openWorkbook,
   STYLES,
 } from './testing/buildWorkbook';
+import { openWorkbook } from './testing/openWorkbook';
 
 const ROWS = [
   ['Id', 'Name', 'Qty'],

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { readSampleFile } from '../files/testing/testFiles';
-import { openWorkbookBytes } from './testing/buildWorkbook';
+import { openWorkbookBytes } from './testing/openWorkbook';
 
 const readAllValues = async (client) =>
   (await client.readRows({ limit: 2000 })).map((row) => row.values);

@@ -4,9 +4,9 @@ import {
   createFormulaCell,
   createStyledCell,
   createTableXml,
-  openWorkbook,
   STYLES,
 } from './testing/buildWorkbook';
+import { openWorkbook } from './testing/openWorkbook';
 
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 const HEADER = ['Id', 'Name', 'Qty'];

@@ -1,8 +1,4 @@
-import { readFileSync } from 'node:fs';
-
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-
-import { openTestFile, type TestTableOptions } from '../../files/testing/testFiles';
+import { strToU8, zipSync } from 'fflate';
 
 const NAMESPACE = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
 const RELATIONSHIP_TYPES = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -62,7 +58,7 @@ function formatSheet({ rows = [], tailXml = '' }: TestSheet, sharedStrings: stri
   return `<worksheet ${NAMESPACE}><sheetData>${rowsXml.join('')}</sheetData>${tailXml}</worksheet>`;
 }
 
-function formatRelationships(relationships: [type: string, target: string][]): string {
+function formatRelationships(relationships: string[][]): string {
   const elements = relationships.map(
     ([type, target], index) =>
       `<Relationship Id="rId${index + 1}" Type="${RELATIONSHIP_TYPES}/${type}" Target="${target}"/>`,
@@ -108,37 +104,4 @@ export function buildWorkbook(sheets: TestSheet[], options: TestWorkbookOptions 
   return zipSync(
     Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])),
   );
-}
-
-/** The text of each part, by path. */
-function readParts(bytes: Uint8Array): Record<string, string> {
-  const entries = Object.entries(unzipSync(bytes));
-  return Object.fromEntries(entries.map(([path, part]) => [path, strFromU8(part)]));
-}
-
-export async function openWorkbookBytes(bytes: Uint8Array, options?: TestTableOptions) {
-  const file = await openTestFile('book.xlsx', bytes, options);
-  const originalParts = readParts(bytes);
-  const readPart = (path: string) => readParts(readFileSync(file.path))[path];
-  return {
-    ...file,
-    originalParts,
-    readPart,
-    readCellXml: (address: string, sheetNumber = 1) =>
-      readPart(`xl/worksheets/sheet${sheetNumber}.xml`).match(
-        new RegExp(`<c[^>]* r="${address}"[^>]*?(?:/>|>.*?</c>)`, 's'),
-      )?.[0],
-    listChangedParts() {
-      const parts = readParts(readFileSync(file.path));
-      const paths = new Set([...Object.keys(originalParts), ...Object.keys(parts)]);
-      return [...paths].filter((path) => parts[path] !== originalParts[path]).sort();
-    },
-  };
-}
-
-export function openWorkbook(
-  sheets: TestSheet[],
-  options: TestWorkbookOptions & TestTableOptions = {},
-) {
-  return openWorkbookBytes(buildWorkbook(sheets, options), options);
 }
