@@ -78,6 +78,20 @@ it.each([{}, { id: null }])('lets the source assign a required key for %j', asyn
   expect((await client.sendChange(createInsert(values))).body.key).toBe('2');
 });
 
+it.skipIf(!process.env.TEST_POSTGRES_URL)(
+  'lets a trigger assign the key (TEST_POSTGRES_URL)',
+  async () => {
+    const sql = `
+    CREATE TABLE orders (id TEXT PRIMARY KEY);
+    CREATE FUNCTION assign_id() RETURNS trigger LANGUAGE plpgsql
+      AS $$ BEGIN NEW.id = 'PO-1'; RETURN NEW; END $$;
+    CREATE TRIGGER assign_id BEFORE INSERT ON orders FOR EACH ROW EXECUTE FUNCTION assign_id()`;
+    const fixture = createTableFixture(sql, [{ field: 'id', readOnly: true }]);
+    const { client } = await startTestConnector({ engine: 'postgres', fixture });
+    expect((await client.sendChange(createInsert({}))).body.key).toBe('PO-1');
+  },
+);
+
 it('refuses an insert without a key that the source does not assign', async () => {
   const { client } = await startWithControls([{ field: 'code' }], { keyField: 'code' });
   const response = await client.sendChange(createInsert({}));

@@ -95,11 +95,9 @@ function assertFormRules(
   );
   if (issue) throw createProblemError(issue.field, issue.problem);
 
-  // SQLite and spreadsheets accept a null key, but no device could address that row.
-  const valuesAfterChange = { ...storedValues, ...values };
-  const emptyKeyField = selection.keyColumns.find(
-    (field) => (valuesAfterChange[field] ?? null) === null && !isAssignedKey(field),
-  );
+  // SQLite accepts a null key, but no device could address that row. An absent key is left to the
+  // source, where a trigger may assign it.
+  const emptyKeyField = selection.keyColumns.find((field) => values[field] === null);
   if (emptyKeyField !== undefined) throw createProblemError(emptyKeyField, 'required');
 }
 

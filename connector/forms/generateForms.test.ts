@@ -35,35 +35,35 @@ it('fails with one line for an unknown table, and suggests a similar one', async
 });
 
 describe('a table without a primary key', () => {
-  async function generate(...options) {
+  async function runGenerate(...options) {
     const { runCli, readServedForms } = await createInstallation({ schema: KEYLESS_SCHEMA });
     return { ...(await runCli('forms', 'generate', ...options)), forms: await readServedForms() };
   }
 
   it('is an error when it is named, and nothing is written', async () => {
-    const { exitCode, errorOutput, forms } = await generate('--table', 'sites', 'readings');
+    const { exitCode, errorOutput, forms } = await runGenerate('--table', 'sites', 'readings');
     expect(errorOutput).toMatch(/^error: .*"readings" has no primary key.*--key-field\n$/);
     expect([exitCode, forms]).toEqual([1, {}]);
   });
 
   it('is reported and skipped by --all', async () => {
-    const { exitCode, errorOutput, forms } = await generate('--all');
+    const { exitCode, errorOutput, forms } = await runGenerate('--all');
     expect(errorOutput).toContain('Skipped: table "readings" has no primary key');
     expect([exitCode, Object.keys(forms)]).toEqual([0, ['sites']]);
   });
 
   it('takes a composite --key-field', async () => {
-    const { forms } = await generate('--table', 'readings', '--key-field', 'meter', 'day');
+    const { forms } = await runGenerate('--table', 'readings', '--key-field', 'meter', 'day');
     expect(forms.readings).toMatchObject({ keyField: 'meter', keyFields: ['meter', 'day'] });
   });
 
   it('refuses a --key-field with duplicates', async () => {
-    const { errorOutput } = await generate('--table', 'readings', '--key-field', 'meter');
+    const { errorOutput } = await runGenerate('--table', 'readings', '--key-field', 'meter');
     expect(errorOutput).toContain('"meter" does not identify each row');
   });
 
   it('is read-only if it is a view', async () => {
-    const { forms } = await generate('--table', 'site_names', '--key-field', 'id');
+    const { forms } = await runGenerate('--table', 'site_names', '--key-field', 'id');
     expect(forms.site_names.readOnly).toBe(true);
   });
 });
@@ -71,15 +71,15 @@ describe('a table without a primary key', () => {
 describe('generating again', () => {
   async function createGeneratedInstallation() {
     const installation = await createInstallation();
-    const generate = () => installation.runCli('forms', 'generate', '--all');
-    await generate();
-    return { ...installation, generate };
+    const runGenerate = () => installation.runCli('forms', 'generate', '--all');
+    await runGenerate();
+    return { ...installation, runGenerate };
   }
 
   it('gives the next version only to a form whose table changed', async () => {
-    const { database, generate, readServedForms } = await createGeneratedInstallation();
+    const { database, runGenerate, readServedForms } = await createGeneratedInstallation();
     await database.execute('alter table customers add phone text');
-    await generate();
+    await runGenerate();
     expect(await readServedForms()).toMatchObject({
       customers: { version: 2 },
       orders: { version: 1 },
@@ -87,16 +87,16 @@ describe('generating again', () => {
   });
 
   it('keeps a form that was edited', async () => {
-    const { editFormFile, generate, readServedForms } = await createGeneratedInstallation();
+    const { editFormFile, runGenerate, readServedForms } = await createGeneratedInstallation();
     editFormFile('customers.json', { name: 'Clients' });
-    expect((await generate()).output).toMatch(/customers +kept: it was edited/);
+    expect((await runGenerate()).output).toMatch(/customers +kept: it was edited/);
     expect((await readServedForms()).customers.name).toBe('Clients');
   });
 
   it('keeps a file whose edit is unfinished', async () => {
-    const { getFormPath, generate } = await createGeneratedInstallation();
+    const { getFormPath, runGenerate } = await createGeneratedInstallation();
     writeFileSync(getFormPath('customers.json'), '{ "id": ');
-    await generate();
+    await runGenerate();
     expect(readFileSync(getFormPath('customers.json'), 'utf8')).toBe('{ "id": ');
   });
 });

@@ -5,7 +5,7 @@ import { ApiError } from '../http/ApiError';
 import { assertStorableText } from '../http/assertions';
 import type { RowQuery, RowSelection } from '../sources/Source';
 import type { FormBinding } from './FormBinding';
-import { decodeRowKey } from './rowKey';
+import { decodeCursor, decodeRowKey } from './rowKey';
 
 export type PageRequest = z.output<typeof recordsQuerySchema>;
 export type PagingParameters = Pick<PageRequest, 'after' | 'limit' | 'q'>;
@@ -16,7 +16,7 @@ export function createPagingQuery(
   { after, limit, q = '' }: PagingParameters,
 ): RowQuery {
   const query: RowQuery = { limit };
-  if (after !== undefined) query.after = decodeRowKey(after, selection.keyColumns.length, 'after');
+  if (after) query.after = decodeCursor(after, selection.keyColumns.length);
   const text = q.trim();
   if (text !== '') {
     assertStorableText('q', text);

@@ -20,6 +20,22 @@ async function readAllPages(client, path, query) {
 }
 
 describeEachEngine('GET /records', (engine) => {
+  it('returns the first page for an empty after and q', async () => {
+    const { client } = await startTestConnector({ engine });
+    const { body } = await client.get('/records', { form: 'orders', after: '', q: '' });
+    expect(getKeys(body.records)).toEqual(['1', '2', '3']);
+  });
+
+  it('pages past a key that is the empty text', async () => {
+    const fixture = createTableFixture(
+      "CREATE TABLE orders (id TEXT PRIMARY KEY); INSERT INTO orders VALUES (''), ('a')",
+      [{ field: 'id' }],
+    );
+    const { client } = await startTestConnector({ engine, fixture });
+    const pages = await readAllPages(client, '/records', { limit: 1 });
+    expect(pages.map(getKeys)).toEqual([[''], ['a']]);
+  });
+
   it('returns only the fields that the form names, with lookup texts', async () => {
     const { client } = await startTestConnector({ engine });
     expect(await client.getRecord('1')).toEqual({

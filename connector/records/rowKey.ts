@@ -4,7 +4,10 @@ import { ApiError } from '../http/ApiError';
 import { assertStorableText } from '../http/assertions';
 import type { RowKey } from '../sources/Source';
 
-/** The `key` of a record, also used as a cursor: the value itself, or a JSON array of values. */
+/** An empty `after` asks for the first page, so the empty key needs a text that no key has. */
+const EMPTY_KEY_CURSOR = '\0';
+
+/** The `key` of a record: the value itself, or a JSON array of values. */
 export function encodeRowKey(key: RowKey): string {
   return key.length === 1 ? key.join('') : JSON.stringify(key);
 }
@@ -24,4 +27,12 @@ export function decodeRowKey(text: string, columnCount: number, parameterName: s
   const key = columnCount === 1 ? [text] : parseCompositeKey(text, columnCount, parameterName);
   for (const value of key) assertStorableText(parameterName, value);
   return key;
+}
+
+export function encodeCursor(key: RowKey): string {
+  return encodeRowKey(key) || EMPTY_KEY_CURSOR;
+}
+
+export function decodeCursor(cursor: string, columnCount: number): RowKey {
+  return decodeRowKey(cursor === EMPTY_KEY_CURSOR ? '' : cursor, columnCount, 'after');
 }

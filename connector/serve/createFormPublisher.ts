@@ -18,7 +18,7 @@ export function createFormPublisher(store: FormStore, source: Source): PeriodicT
   let published = { fileFingerprint: '', schemaText: '', problems: [] as string[] };
   let nextSchemaPollTime = 0;
 
-  async function run(): Promise<string[]> {
+  async function publishChanges(): Promise<string[]> {
     const fileFingerprint = store.directory.getFingerprint();
     const hasSameFiles = fileFingerprint === published.fileFingerprint;
     if (hasSameFiles && performance.now() < nextSchemaPollTime) return published.problems;
@@ -34,5 +34,9 @@ export function createFormPublisher(store: FormStore, source: Source): PeriodicT
     return published.problems;
   }
 
-  return { intervalMs: FILE_POLL_INTERVAL_MS, retryIntervalMs: RETRY_INTERVAL_MS, run };
+  return {
+    intervalMs: FILE_POLL_INTERVAL_MS,
+    retryIntervalMs: RETRY_INTERVAL_MS,
+    run: publishChanges,
+  };
 }

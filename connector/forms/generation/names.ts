@@ -22,7 +22,7 @@ export function getPhrase({ name }: { name: string }): string {
   return splitWords(name).join(' ');
 }
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 }
 
@@ -34,10 +34,10 @@ function formatWord(word: string, isNameUpperCase: boolean): string {
 
 /** `InvoiceDate` becomes "Invoice date". A name with spaces was written for people, and stays. */
 export function createLabel(name: string): string {
-  if (/\s/.test(name.trim())) return capitalize(name.trim().replace(/\s+/g, ' '));
+  if (/\s/.test(name.trim())) return capitalizeText(name.trim().replace(/\s+/g, ' '));
   const isNameUpperCase = name === name.toUpperCase();
   const words = name.split(WORD_BOUNDARY_PATTERN).filter(Boolean);
-  return capitalize(words.map((word) => formatWord(word, isNameUpperCase)).join(' ')) || name;
+  return capitalizeText(words.map((word) => formatWord(word, isNameUpperCase)).join(' ')) || name;
 }
 
 /** A lookup shows the referenced row, so `SupportRepId` becomes "Support rep". */

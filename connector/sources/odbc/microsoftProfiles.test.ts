@@ -52,6 +52,10 @@ describe('SQL Server', () => {
     expect(codec.encode('2027-03-14T02:30:00Z')).toBe('2027-03-14 02:30:00 +00:00');
   });
 
+  it('binds a smalldatetime with room for the seconds of a stamp', () => {
+    expect(getType('smalldatetime', SqlType.timestamp, 16).parameterType.size).toBe(19);
+  });
+
   it('shortens the digits of a float', () => {
     expect(getType('float', SqlType.float).codec.decode('0.10000000000000001')).toBe('0.1');
   });

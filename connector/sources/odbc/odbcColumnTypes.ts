@@ -39,6 +39,9 @@ const SIZED_TEXT_TYPES: number[] = [
 /** SQL Server's limit for a parameter that is not a long type. */
 const MAX_SHORT_TEXT_LENGTH = 4_000;
 
+/** The length of a timestamp with seconds. SQL Server's smalldatetime reports one without. */
+const TIMESTAMP_SIZE = 19;
+
 /** SQL Server writes a space before the offset. */
 const offsetTimestampCodec: ColumnCodec = {
   decode: (storedValue) =>
@@ -121,5 +124,7 @@ export function getOdbcColumnType(
     return { dataType: isHex ? 'string' : 'blob', codec: hexCodec, parameterType };
   }
   const fixedType = getFixedType(type);
-  return fixedType ? { ...fixedType, parameterType: type } : getTextType(type);
+  if (!fixedType) return getTextType(type);
+  const size = type.code === SqlType.timestamp ? Math.max(type.size, TIMESTAMP_SIZE) : type.size;
+  return { ...fixedType, parameterType: { ...type, size } };
 }

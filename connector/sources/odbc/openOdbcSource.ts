@@ -41,7 +41,7 @@ function removePasswords(error: unknown, connectionString: string): unknown {
   return new SourceError(error.code, message.replace(/\s+/g, ' ').trim());
 }
 
-async function connect(
+async function openOdbcConnection(
   connectionString: string,
   { connectionAttributes, setupStatements = [] }: Partial<OdbcProfile>,
 ): Promise<SqlConnection> {
@@ -71,7 +71,7 @@ export function createOdbcDialect(
   return {
     ...profile.dialect,
     compiler: new OdbcQueryCompiler(quote),
-    openConnection: () => connect(connectionString, profile),
+    openConnection: () => openOdbcConnection(connectionString, profile),
     readTables: (connection) => readOdbcTables(connection, profile, quoteName),
     hasExactRowCount: false,
     convertToText: selectColumn,
@@ -88,7 +88,7 @@ async function loadDialect(connectionString: string): Promise<SqlDialect> {
   // Until the DBMS names itself, the driver's name tells which attributes it needs.
   const driver = findAttribute(connectionString, 'driver');
   const { connectionAttributes } = ODBC_PROFILES[identifyDbms(driver ?? '')];
-  const connection = await connect(connectionString, { connectionAttributes });
+  const connection = await openOdbcConnection(connectionString, { connectionAttributes });
   const request = connection.execute({ sql: 'info', isCatalogCall: true });
   const { rows } = await enforceTimeout(connection, request).finally(() => connection.close());
   const [dbmsName = '', quote = ''] = rows[0]?.map(String) ?? [];
