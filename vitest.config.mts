@@ -23,7 +23,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{protocol,connector,mobile,dev}/**/*.test.ts'],
+          include: ['{protocol,connector,mobile,dev,bench}/**/*.test.ts'],
           setupFiles: ['dev/testing/seedProperties.ts'],
         },
       },

@@ -3,8 +3,11 @@ import { expect, it } from 'vitest';
 
 import { serializePage } from './serializePage';
 
-const valueArbitrary = fc.oneof(fc.string({ unit: 'grapheme' }), fc.boolean(), fc.constant(null));
-const valuesArbitrary = fc.dictionary(fc.constantFrom('id', '}', '"', '7'), valueArbitrary);
+const valueArbitrary = fc.oneof(
+  fc.string({ unit: 'grapheme' }),
+  fc.constantFrom(true, null, '"values":{', '$&'),
+);
+const valuesArbitrary = fc.dictionary(fc.constantFrom('id', '}', 'values', '7'), valueArbitrary);
 
 it("merges a row's valuesJson into its record's values", () => {
   fc.assert(

@@ -1,21 +1,19 @@
 import type { RecordPage } from '@rowpad/protocol/api';
-import type { FormRecord } from '@rowpad/protocol/record';
 
 import type { SourceRow } from '../sources/Source';
 
-const RECORD_PREFIX = '{"values":{';
+/** Occurs once a record and nowhere else: no field holds an object, and text escapes its quotes. */
+const VALUES_START = '"values":{';
 
-/** Adds the members of `valuesJson` to the record's values, without parsing them. */
-function serializeRecord({ values, ...properties }: FormRecord, valuesJson?: string): string {
-  const json = JSON.stringify({ values, ...properties });
-  if (valuesJson === undefined) return json;
-  const remainder = json.slice(RECORD_PREFIX.length);
-  const separator = remainder.startsWith('}') ? '' : ',';
-  return `${RECORD_PREFIX}${valuesJson.slice(1, -1)}${separator}${remainder}`;
-}
-
-/** The JSON of `page`, whose records were created from `rows`, in order. */
-export function serializePage({ records, nextCursor }: RecordPage, rows: SourceRow[]): Buffer {
-  const texts = records.map((record, index) => serializeRecord(record, rows[index]?.valuesJson));
-  return Buffer.from(`{"records":[${texts.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+/** Adds the `valuesJson` of each of `rows` to the values of its record, without parsing it. */
+export function serializePage(page: RecordPage, rows: SourceRow[]): Buffer {
+  const json = JSON.stringify(page);
+  let rowIndex = 0;
+  const mergedJson = json.replaceAll(VALUES_START, (_match, offset: number) => {
+    const valuesJson = rows[rowIndex++]?.valuesJson;
+    if (valuesJson === undefined) return VALUES_START;
+    const separator = json[offset + VALUES_START.length] === '}' ? '' : ',';
+    return `${VALUES_START}${valuesJson.slice(1, -1)}${separator}`;
+  });
+  return Buffer.from(mergedJson);
 }

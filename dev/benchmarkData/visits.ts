@@ -3,7 +3,7 @@ import type { FormDesign } from '@rowpad/protocol/form';
 export const VISIT_COUNT = 1_000_000;
 /** `photo_visits` has this many rows with a photo, followed by as many without. */
 export const PHOTO_COUNT = 500;
-export const PHOTO_BYTES = 2 ** 20;
+const PHOTO_BYTES = 2 ** 20;
 export const SEARCH_COLUMNS = ['reference', 'customer', 'city'] as const;
 
 /** A search for one of these matches 1 row in 12. */
