@@ -35,7 +35,7 @@ export function Field({
           {label}
           {isRequired && (
             <AppText variant="label" color="errorText">
-              {' *'}
+              {'\u00a0*'}
             </AppText>
           )}
         </AppText>
