@@ -60,6 +60,11 @@ export default defineConfig([
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
+  // Vitest reads a fixture's dependencies from its destructured first parameter, even if empty.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports('protocol', ['mobile', 'connector', 'dev']),
   restrictImports('connector', ['mobile', 'dev'], [{ regex: '^@/', message: '@/ is mobile/.' }]),
   restrictImports('mobile', ['connector', 'dev'], [barrelPattern]),
