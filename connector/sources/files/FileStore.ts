@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import pLimit from 'p-limit';
 
+import type { TableSchema } from '../Source';
 import type { FileDocument, FileFormat } from './FileDocument';
 import { convertFileError, FileContentError, formatMebibytes } from './fileErrors';
 import {
@@ -27,6 +28,8 @@ export class FileStore {
   readonly #format: FileFormat;
   readonly #runExclusively = pLimit(1);
   #snapshot: FileSnapshot | undefined;
+  /** Those of the last snapshot, which outlive it. */
+  #schemas: TableSchema[] = [];
   /** While the file has this signature, it holds the bytes of #snapshot. */
   #verifiedSignature: string | undefined;
   /** Saves parsing a faulty file again on every request. */
@@ -79,17 +82,23 @@ export class FileStore {
     const content = await this.#readContent();
     if (this.#failure?.digest === content.digest) throw this.#failure.error;
     if (this.#snapshot?.digest !== content.digest) {
+      this.#releaseSnapshot();
       this.#snapshot = { document: await this.#parseContent(content), digest: content.digest };
     }
     this.#verifiedSignature = content.isSignatureReliable ? content.signature : undefined;
     return this.#snapshot;
   }
 
+  /** Frees the old rows before a parse, so that a large file is not in memory twice. */
+  #releaseSnapshot(): void {
+    this.#schemas = this.#snapshot?.document.tables.map((table) => table.schema) ?? this.#schemas;
+    this.#snapshot = undefined;
+  }
+
   async #parseContent(content: FileContent): Promise<FileDocument> {
     const settleDelay = setTimeout(content.isSignatureReliable ? 0 : SETTLE_DELAY_MS);
-    const previousSchemas = this.#snapshot?.document.tables.map((table) => table.schema) ?? [];
     try {
-      const document = await this.#format.parseDocument(content.bytes, previousSchemas);
+      const document = await this.#format.parseDocument(content.bytes, this.#schemas);
       await settleDelay;
       await assertSignature(this.path, content.signature);
       return document;

@@ -3,7 +3,6 @@ import type { FileDocument, FileRow, FileTable } from './FileDocument';
 import { FileContentError } from './fileErrors';
 import type { FileSnapshot, FileStore } from './FileStore';
 import type { FileTransaction } from './FileTransaction';
-import { forEachYielding } from './forEachYielding';
 import { assertFileIsWritable } from './replaceFile';
 
 function hasSameValues({ values, formulaIndexes }: FileRow, row: FileRow | undefined): boolean {
@@ -17,20 +16,21 @@ function hasSameValues({ values, formulaIndexes }: FileRow, row: FileRow | undef
  * The layout of a table is inferred, so a write can change how other rows are read: a record named
  * "Total" would disappear as a totals row. Such a write must not reach the file.
  */
-async function assertReadsBack(stagedTable: FileTable, document: FileDocument): Promise<void> {
+function assertReadsBack(stagedTable: FileTable, document: FileDocument): void {
   const { name } = stagedTable.schema;
   const table = document.tables.find(({ schema }) => schema.name === name);
   if (!table || table.rows.length > stagedTable.rows.length) {
     throw new FileContentError(`the header or footer of table "${name}" would be misread`);
   }
   const stagedRows = stagedTable.rows.toSorted((left, right) => left.rowNumber - right.rowNumber);
-  await forEachYielding(stagedRows.entries(), ([index, stagedRow]) => {
-    const row = table.rows[index];
-    if (row === stagedRow || hasSameValues(stagedRow, row)) return;
+  const misreadRow = stagedRows.find(
+    (row, index) => row !== table.rows[index] && !hasSameValues(row, table.rows[index]),
+  );
+  if (misreadRow) {
     throw new FileContentError(
-      `${table.rowNoun} ${stagedRow.rowNumber} of table "${name}" would not read back as the same record`,
+      `${table.rowNoun} ${misreadRow.rowNumber} of table "${name}" would not read back as the same record`,
     );
-  });
+  }
 }
 
 export async function commitTransaction(
@@ -43,7 +43,7 @@ export async function commitTransaction(
   await assertFileIsWritable(store.path);
   try {
     const { bytes, document } = await changes.draft.serialize();
-    for (const table of changes.changedTables) await assertReadsBack(table, document);
+    for (const table of changes.changedTables) assertReadsBack(table, document);
     await store.replaceContent(base, bytes, document);
   } catch (error) {
     if (!(error instanceof FileContentError)) throw error;
