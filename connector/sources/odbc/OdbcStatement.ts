@@ -134,6 +134,10 @@ export class OdbcStatement {
       const remainingSize = Number(indicator[0]);
       if (remainingSize === SQL_NULL_DATA) return null;
       isComplete = remainingSize >= 0 && remainingSize <= capacity;
+      // Nearly every text fits one call, and a search reads millions of them.
+      if (isComplete && parts.length === 0 && format === 'text') {
+        return chunk.toString('utf16le', 0, remainingSize);
+      }
       parts.push(Buffer.from(chunk.subarray(0, isComplete ? remainingSize : capacity)));
     }
     const content = Buffer.concat(parts);
