@@ -68,7 +68,7 @@ describe('malformed requests', () => {
     `/records?form=orders&limit=${MAX_PAGE_SIZE + 1}`,
     '/records?form=orders&order=random',
     '/records?form=orders&key=1%00',
-    '/records?form=orders&after=%00',
+    '/records?form=orders&after=1%00',
     '/records?form=orders&q=a%00',
     `/records?form=orders&q=${'a'.repeat(MAX_SEARCH_LENGTH + 1)}`,
     '/records?form=lines&filterField=order_id',
