@@ -25,8 +25,8 @@ export interface Intention {
   field?: string;
   /** The values that were on screen. */
   seenTokens: string[];
-  /** Set once the user has pressed Save. */
-  isSubmitted: boolean;
+  /** Which of the user's Saves submitted it, from 1; 0 while it is only a draft. */
+  saveNumber: number;
   /** Set once the app has confirmed the Save. */
   changeId: string | null;
   /** The user discarded it, or the app died before it confirmed anything. */
@@ -101,7 +101,7 @@ export class Oracle {
 
   waiveIntentions(deviceName: string, isWaived: (intention: Intention) => boolean): void {
     for (const intention of this.intentions) {
-      if (intention.deviceName === deviceName && intention.isSubmitted && isWaived(intention)) {
+      if (intention.deviceName === deviceName && intention.saveNumber > 0 && isWaived(intention)) {
         intention.isOptional = true;
       }
     }

@@ -17,6 +17,7 @@ type EditContext = Pick<Intention, 'draftId' | 'orderTag'>;
 /** Uses a device through the interface that the screens use, and tells the oracle what it saw. */
 export class SimulatedUser {
   private tokenCount = 0;
+  private saveCount = 0;
 
   constructor(
     readonly device: SimulatedDevice,
@@ -140,7 +141,8 @@ export class SimulatedUser {
   }
 
   private submitIntentions(intentions: Intention[], receipt: Promise<SaveReceipt>): void {
-    for (const intention of intentions) intention.isSubmitted = true;
+    this.saveCount += 1;
+    for (const intention of intentions) intention.saveNumber = this.saveCount;
     void receipt.then(({ changeId }) => {
       for (const intention of intentions) intention.changeId = changeId;
     });
@@ -155,13 +157,12 @@ export class SimulatedUser {
       if (!intention) continue;
       intention.token = shortToken;
       // The correction supersedes this field in the record's later unsent edits.
-      const { intentions } = this.oracle;
       this.oracle.waiveIntentions(
         this.device.name,
         (it) =>
           it.recordTag === intention.recordTag &&
           it.field === field &&
-          intentions.indexOf(it) > intentions.indexOf(intention),
+          it.saveNumber > intention.saveNumber,
       );
     }
   }
@@ -194,7 +195,7 @@ export class SimulatedUser {
     const intention: Intention = {
       ...{ ...context, deviceName: this.device.name, recordTag, token },
       seenTokens: seenTokens.map((seenToken) => seenToken.replace(TOO_LONG_SUFFIX, '')),
-      isSubmitted: false,
+      saveNumber: 0,
       changeId: null,
       isOptional: true,
     };
