@@ -33,18 +33,31 @@ function isSameNumber(left: FieldValue, right: FieldValue): boolean {
   return left === null || right === null ? left === right : Number(left) === Number(right);
 }
 
+type FormulaFilter = (formula: Control, form: FormDefinition) => boolean;
+
+const isTotal: FormulaFilter = (formula, form) =>
+  findFormulaInputs(form, formula).subFormIds.size > 0;
+
+function createFieldFilter(fields: string[]): FormulaFilter {
+  return ({ field = '' }) => fields.includes(field);
+}
+
+function hasStoredFormula(session: ConnectionSession, formId: string, filter: FormulaFilter) {
+  const form = findForm(session.forms.store.getState().data ?? [], formId);
+  return (form?.controls ?? []).some(
+    (control) => form && control.type === 'formula' && control.field && filter(control, form),
+  );
+}
+
 /** Reads a record again, and saves those of its outdated formulas whose result has changed. */
 async function recalculateFormulas(
   session: ConnectionSession,
   { formId, key }: Pick<LocalRecord, 'formId' | 'key'>,
-  isOutdated: (formula: Control, form: FormDefinition) => boolean,
+  isOutdated: FormulaFilter,
 ): Promise<void> {
   const forms = session.forms.store.getState().data ?? [];
   const form = findForm(forms, formId);
-  const hasOutdatedFormula = form?.controls.some(
-    (control) => control.type === 'formula' && control.field && isOutdated(control, form),
-  );
-  if (!form || !hasOutdatedFormula) return;
+  if (!form || !hasStoredFormula(session, formId, isOutdated)) return;
 
   const query = session.createRecordQuery(formId, key);
   await query.refresh();
@@ -69,9 +82,7 @@ export function recalculateOwnFormulas(
   session: ConnectionSession,
   change: Pick<Conflict, 'formId' | 'key' | 'changedFields'>,
 ): Promise<void> {
-  return recalculateFormulas(session, change, ({ field = '' }) =>
-    change.changedFields.includes(field),
-  );
+  return recalculateFormulas(session, change, createFieldFilter(change.changedFields));
 }
 
 /**
@@ -84,9 +95,25 @@ export async function recalculateTotals(
 ): Promise<void> {
   const remainder = session.queue.getState().changes.find(({ id }) => id === change.id);
   if (change.childCount === 0 || !remainder || remainder.state === 'conflict') return;
-  await recalculateFormulas(
-    session,
-    remainder,
-    (formula, form) => findFormulaInputs(form, formula).subFormIds.size > 0,
-  );
+  await recalculateFormulas(session, remainder, isTotal);
+}
+
+/**
+ * Whether settling a refused or conflicting `change` has to wait for the connector, because a stored
+ * formula must then be recalculated from its rows. `keptConflict` is set for "Keep mine".
+ */
+export function isRecalculationBlocked(
+  session: ConnectionSession,
+  change: ChangeSummary,
+  keptConflict?: Conflict,
+): boolean {
+  const { pauseReason } = session.queue.getState();
+  if (pauseReason !== 'offline' && pauseReason !== 'needs_pairing') return false;
+  const isAnswered = change.isEditable || change.state === 'conflict';
+  if (isAnswered && change.childCount > 0 && hasStoredFormula(session, change.formId, isTotal)) {
+    return true;
+  }
+  if (!keptConflict) return false;
+  const { formId, changedFields } = keptConflict;
+  return hasStoredFormula(session, formId, createFieldFilter(changedFields));
 }

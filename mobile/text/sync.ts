@@ -14,6 +14,8 @@ export const syncText = {
   progress: 'Sync progress',
   uploadProgress: 'Image upload',
   offline: 'changes are kept on this phone and sent once you are back online',
+  connectFirst: 'Connect first',
+  connectFirstHelp: 'This record has a total that must be worked out with the office’s figures.',
   stillOffline: 'Still offline',
   unreadable: (count: number) =>
     `${formatCount(count, 'saved change')} cannot be read by this version of Rowpad. Nothing was deleted; update the app or ask your administrator.`,

@@ -38,6 +38,18 @@ it.each(['Keep mine', 'Keep server'])('"%s" totals the lines of both sides', asy
   await waitForRows(app.connector, 'orders', [{ total: '1299.10' }]);
 });
 
+it('keeps a conflict over a total open while the phone is offline', async () => {
+  const app = await renderOrder();
+  await addLine('Bay leaves', '3');
+  await saveIntoConflict(app, (desktop) => desktop.updateRows('orders', {}, { total: '1291.60' }));
+  await applyChange(() => app.services.network.setConnected(false));
+
+  await press('Keep server');
+
+  expect(await screen.findByText('Connect first')).toBeOnTheScreen();
+  expect(screen.getByText('Keep server')).toBeOnTheScreen();
+});
+
 describe('a formula over the record itself', () => {
   function renderProduct() {
     const controls = [

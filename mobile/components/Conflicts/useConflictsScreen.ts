@@ -4,7 +4,11 @@ import { useStore } from 'zustand';
 import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/ServicesContext';
-import { recalculateOwnFormulas, recalculateTotals } from '@/editor/recalculateFormulas';
+import {
+  isRecalculationBlocked,
+  recalculateOwnFormulas,
+  recalculateTotals,
+} from '@/editor/recalculateFormulas';
 import type { Conflict } from '@/models/ChangeSummary';
 import { useForms } from '@/store/useForms';
 import { useSession } from '@/store/useSession';
@@ -20,6 +24,10 @@ export function useConflictsScreen(connectionId: string) {
   async function resolveConflict(conflict: Conflict, choice: 'mine' | 'server') {
     const { changeId, summaryId, recordTitle } = conflict;
     const change = session.queue.getState().changes.find(({ id }) => id === summaryId);
+    const keptConflict = choice === 'mine' ? conflict : undefined;
+    if (change && isRecalculationBlocked(session, change, keptConflict)) {
+      return showToast('warning', text.sync.connectFirst, text.sync.connectFirstHelp);
+    }
     setIsResolving(true);
     const isResolved = await runStorageCommand(() => session.resolveConflict(changeId, choice));
     setIsResolving(false);
@@ -27,7 +35,7 @@ export function useConflictsScreen(connectionId: string) {
     haptics.signalSuccess();
     showToast('success', text.conflicts.kept[choice], recordTitle);
     await runStorageCommand(async () => {
-      if (choice === 'mine') await recalculateOwnFormulas(session, conflict);
+      if (keptConflict) await recalculateOwnFormulas(session, keptConflict);
       if (change) await recalculateTotals(session, change);
     });
   }

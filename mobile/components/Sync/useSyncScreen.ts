@@ -4,7 +4,7 @@ import { useRootNavigation } from '@/app/useRootNavigation';
 import { runStorageCommand } from '@/components/ui/runStorageCommand';
 import { showToast } from '@/components/ui/showToast';
 import { useFormatter } from '@/context/FormatterContext';
-import { recalculateTotals } from '@/editor/recalculateFormulas';
+import { isRecalculationBlocked, recalculateTotals } from '@/editor/recalculateFormulas';
 import { describeErrorCode } from '@/format/describeError';
 import type { ChangeSummary } from '@/models/ChangeSummary';
 import { useConnection } from '@/store/useConnection';
@@ -63,6 +63,9 @@ export function useSyncScreen(connectionId: string) {
 
   async function discardChange(change: ChangeSummary) {
     closeSheet();
+    if (isRecalculationBlocked(session, change)) {
+      return showToast('warning', text.sync.connectFirst, text.sync.connectFirstHelp);
+    }
     const isDiscarded = await runStorageCommand(() => session.discardChange(change.id));
     if (!isDiscarded) return;
     showToast('success', text.sync.discarded);
