@@ -11,6 +11,7 @@ import { getVisiblePages } from '@/editor/pageLayout';
 import { EditorButtons, type EditorButtonsProps } from './EditorButtons';
 import { FormPage } from './FormPage';
 import type { FormScope } from './FormScope';
+import { LookupCompletions } from './LookupCompletions';
 import { PagePills } from './PagePills';
 import { PageSwiper } from './PageSwiper';
 
@@ -59,6 +60,7 @@ export function FormScreen(props: FormScreenProps) {
         )
       }
     >
+      <LookupCompletions scope={scope} />
       <PageSwiper
         position={position}
         pageCount={pages.length}

@@ -159,4 +159,17 @@ describe('defaults', () => {
     await renderItem([{ field: 'Site', type: 'combo', lookup, defaultValue: '4' }], { tables });
     await waitForValue('Site', 'Pump house');
   });
+
+  it('copies the fields of a default lookup value on a page that is not shown', async () => {
+    const lookup = {
+      table: 'sites',
+      valueField: 'id',
+      textField: 'name',
+      copyFields: { City: 'city' },
+    };
+    const tables = { sites: [{ id: '4', name: 'Pump house', city: 'Busan' }] };
+    const site = { field: 'Site', type: 'combo', lookup, defaultValue: '4', pageIndex: 1 };
+    await renderItem([{ field: 'City' }, site], { tables });
+    expect(await screen.findByDisplayValue('Busan')).toBeOnTheScreen();
+  });
 });

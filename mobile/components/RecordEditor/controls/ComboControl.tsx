@@ -1,5 +1,5 @@
 import type { LookupOption } from '@rowpad/protocol/record';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Field } from '@/components/ui/Field';
@@ -7,12 +7,12 @@ import { FullScreenOverlay } from '@/components/ui/FullScreenOverlay';
 import { useFormatter } from '@/context/FormatterContext';
 import { findSelectedOption } from '@/editor/inputValues';
 import { getLookupText } from '@/editor/recordSnapshot';
-import { useLiveQuery } from '@/store/useLiveQuery';
 import { text } from '@/text';
 
 import type { InputProps } from '../FormScope';
 import { OptionPicker, type OptionPickerProps } from './OptionPicker';
 import { useControlInput } from './useControlField';
+import { useLookup } from './useLookup';
 import { ValueBox } from './ValueBox';
 
 type PickerProps = InputProps & Pick<OptionPickerProps, 'title' | 'value' | 'onSelect' | 'onClose'>;
@@ -22,7 +22,6 @@ export function ComboControl(props: InputProps) {
   const { formatValue } = useFormatter();
   const { fieldProps, value } = useControlInput(props);
   const lookupText = useStore(scope.form.store, ({ record }) => getLookupText(record, field));
-  const isEdited = useStore(scope.form.store, ({ record }) => field in record.edit.values);
   const [isOpen, setIsOpen] = useState(false);
   const selectedValue = findSelectedOption(control, value);
   const Picker = control.lookup ? LookupPicker : FixedOptionPicker;
@@ -42,9 +41,6 @@ export function ComboControl(props: InputProps) {
         hasError={Boolean(fieldProps.error)}
         onPress={() => setIsOpen(true)}
       />
-      {control.lookup && isEdited && selectedValue !== null && lookupText === undefined && (
-        <LookupCompletion {...props} value={selectedValue} />
-      )}
       <FullScreenOverlay isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <Picker
           {...props}
@@ -56,16 +52,6 @@ export function ComboControl(props: InputProps) {
       </FullScreenOverlay>
     </Field>
   );
-}
-
-function useLookup({ scope, control }: InputProps) {
-  const { session } = scope;
-  const formId = scope.form.record.form.id;
-  const query = useMemo(
-    () => session.createLookupQuery(formId, control.id),
-    [session, formId, control.id],
-  );
-  return { query, ...useLiveQuery(query) };
 }
 
 function LookupPicker(props: PickerProps) {
@@ -82,15 +68,4 @@ function FixedOptionPicker(props: PickerProps) {
     [control, formatValue],
   );
   return <OptionPicker {...props} options={options} />;
-}
-
-/** Looks up a value that was not chosen from the list: a default, or a scanned code. */
-function LookupCompletion(props: InputProps & { value: string }) {
-  const { scope, field, value } = props;
-  const { data } = useLookup(props);
-  useEffect(() => {
-    const option = data?.find((it) => it.value === value);
-    if (option) scope.form.completeOption(field, option);
-  }, [scope, field, value, data]);
-  return null;
 }
