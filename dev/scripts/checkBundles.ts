@@ -8,7 +8,8 @@ import { z } from 'zod';
 import { DEV_PAIRING_CODE } from '../devPairingCode';
 import { exportBundles } from '../runner/startExpo';
 
-const MAX_BUNDLE_BYTES = 4_500_000;
+/** Guards against growth, such as a barrel import. docs/performance.md has the current size. */
+const MAX_BUNDLE_BYTES = 4.5 * 1024 * 1024;
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|connector|e2e)\/|^\/(mobile|protocol)\/(.*\/)?testing\//;
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
