@@ -19,10 +19,10 @@ export class WatchedPage {
   private readonly readPage: (signal: AbortSignal) => Promise<SerializedPage>;
   private readonly limitConcurrency: LimitFunction;
   private readonly abortController = new AbortController();
-  /** Each of these has `latestPage`, and waits for a different one. */
+  /** Each of these has the page with `latestEtag`, and waits for a different one. */
   private readonly heldRequests = new Set<HeldRequest>();
   private readonly read = coalesceCalls(() => this.readAndNotify());
-  private latestPage: SerializedPage | undefined;
+  private latestEtag: string | undefined;
   private latestRecordKeys = new Set<string>();
   private lastReadDurationMs = Infinity;
   private costMs = 0;
@@ -40,8 +40,8 @@ export class WatchedPage {
 
   /** Resolves with the page once its ETag is not `etag`, or with undefined once `signal` aborts. */
   async waitForChange(etag: string, signal: AbortSignal): Promise<SerializedPage | undefined> {
-    // `latestPage` may be older than the device's copy, so a mismatch needs a new read.
-    if (this.latestPage?.etag !== etag) {
+    // `latestEtag` may be older than the device's copy, so a mismatch needs a new read.
+    if (this.latestEtag !== etag) {
       const page = await this.read();
       if (page.etag !== etag) return page;
     }
@@ -59,7 +59,7 @@ export class WatchedPage {
 
   /** True also while nothing has been read, since the first read may precede the write. */
   mayShowRecord(recordKey: string): boolean {
-    return this.latestPage === undefined || this.latestRecordKeys.has(recordKey);
+    return this.latestEtag === undefined || this.latestRecordKeys.has(recordKey);
   }
 
   /** An urgent read skips the queue of polls and of pages that only may have changed. */
@@ -96,15 +96,15 @@ export class WatchedPage {
     const startTime = performance.now();
     try {
       const page = await this.readPage(this.abortController.signal);
-      if (page.etag !== this.latestPage?.etag) {
-        this.latestPage = page;
+      if (page.etag !== this.latestEtag) {
+        this.latestEtag = page.etag;
         this.latestRecordKeys = new Set(page.recordKeys);
         this.releaseRequests((request) => request.resolve(page));
       }
       this.schedulePoll(performance.now() - startTime);
       return page;
     } catch (error) {
-      this.latestPage = undefined;
+      this.latestEtag = undefined;
       this.releaseRequests((request) => request.reject(error));
       throw error;
     }

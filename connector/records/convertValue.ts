@@ -60,7 +60,8 @@ export function convertToColumnValue(
     return convertBooleanToText(value, booleanTexts);
   }
   if (dataType === 'bool') return convertTextToBoolean(value);
-  if (dataType === 'datetime' && isCanonicalDate(value)) {
+  // A datetime is ruled out first, because `isCanonicalDate` is slow to refuse a text.
+  if (dataType === 'datetime' && !parseDatetime(value) && isCanonicalDate(value)) {
     return convertDateToDatetime(value, column);
   }
   const parts = dataType === 'date' ? parseDatetime(value) : undefined;
