@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-const dateSchema = z.iso.date();
 const DATETIME_PATTERN =
   /^(\d{4}-\d{2}-\d{2})[T ]((?:[01]\d|2[0-3]):[0-5]\d)(:[0-5]\d(?:\.\d{1,9})?)?(Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)?$/;
 
 export function isCanonicalDate(text: string): boolean {
-  return dateSchema.safeParse(text).success;
+  return z.regexes.date.test(text);
 }
 
 export interface DatetimeParts {
