@@ -2,7 +2,6 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
-import { env } from 'node:process';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 
@@ -29,7 +28,7 @@ async function prepareDataDirectory(sourceOption: string | undefined): Promise<s
   }
   // npm runs scripts in the project root; INIT_CWD is where the command was typed.
   const source = isFileSource(sourceOption)
-    ? path.resolve(env.INIT_CWD ?? '', sourceOption)
+    ? path.resolve(String(process.env.INIT_CWD ?? ''), sourceOption)
     : sourceOption;
   const sourceDigest = createHash('sha256').update(source).digest('hex').slice(0, 12);
   const dataDirectory = path.join(DEV_DATA_DIRECTORY, `source-${sourceDigest}`);
