@@ -135,10 +135,12 @@ export class Phone {
     await this.tap('Pair');
   }
 
-  /** Pairs, and waits for the Forms tab. */
+  /** Pairs, and waits for the Forms tab without the toast that covers its header. */
   async pair(address, user) {
     await this.submitPairing(address, DEV_PAIRING_CODE, user);
     await this.page.getByRole('tab', { name: /^Forms/ }).waitFor();
+    const toast = this.page.getByRole('alert').filter({ hasText: 'Paired with' });
+    await toast.waitFor({ state: 'hidden' });
   }
 
   /** From the Forms tab. */
