@@ -1,4 +1,4 @@
-import { CONTENT_TYPE_BY_IMAGE_FORMAT } from '@rowpad/protocol/imageFormat';
+import { CONTENT_TYPE_BY_IMAGE_FORMAT, getFormatOfPath } from '@rowpad/protocol/imageFormat';
 
 import type { FileStore } from '@/device/types';
 
@@ -14,11 +14,6 @@ function decodeDataUri(uri: string): Uint8Array {
   const [, base64] = uri.split(';base64,');
   if (base64 === undefined) throw new Error('temporaryUri must be a base64 data URI');
   return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-}
-
-function getContentType(path: string): string {
-  const entries = Object.entries(CONTENT_TYPE_BY_IMAGE_FORMAT);
-  return entries.find(([format]) => path.endsWith(`.${format}`))?.[1] ?? 'application/octet-stream';
 }
 
 /** Temporary files and the results of `getUri` are base64 data URIs, which a browser can show. */
@@ -50,7 +45,7 @@ export function createFakeFileStore(): FakeFileStore {
         .map(([path, bytes]) => ({ path, byteCount: bytes.length })),
     getUri(path) {
       const base64 = encodeBase64(bytesByPath.get(path) ?? new Uint8Array());
-      return `data:${getContentType(path)};base64,${base64}`;
+      return `data:${CONTENT_TYPE_BY_IMAGE_FORMAT[getFormatOfPath(path)]};base64,${base64}`;
     },
   };
 }

@@ -5,9 +5,7 @@ import { describeScreen } from './describeScreen';
 
 async function openRecord({ phone, connector }, formName, recordTitle) {
   await phone.pair(connector.address);
-  await phone.tapText(formName);
-  await phone.tapText(recordTitle);
-  await phone.getTappable('More actions').waitFor();
+  await phone.openRecord(formName, recordTitle);
 }
 
 const openInspection = (context) => openRecord(context, 'Inspections', 'A-1042');
