@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { startTestConnector } from '../http/testing/startTestConnector';
 import { createDelete, createInsert, createUpdate } from '../http/testing/TestClient';
 import { describeEachEngine } from '../http/testing/describeEachEngine';
+import { Journal } from './Journal';
 
 /** Starts a connector that has applied an insert without a unique value, under key 4. */
 async function startWithAppliedInsert(options) {
@@ -112,6 +113,19 @@ it('writes the change id but no record value to the journal', async () => {
   await stop();
   const content = await readFile(join(dataDirectory, 'journal.sqlite'), 'latin1');
   expect([content.includes(change.id), content.includes('Confidential')]).toEqual([true, false]);
+});
+
+// With another hash, a change that is resent after an upgrade would get change_id_reused.
+it('journals the payload hash that release 1.0.0 computes', async () => {
+  const { client, dataDirectory, stop } = await startTestConnector();
+  const change = createInsert({ order_id: 3, item: '東京' }, 'lines');
+  await client.sendChange({ ...change, createdAt: '2027-03-15T09:00:00Z' });
+  await stop();
+  const journal = new Journal(dataDirectory);
+  onTestFinished(() => journal.close());
+  expect(journal.findEntry(change.id).payloadHash).toBe(
+    'TC7vDfofdDDf1ZwyBxv75meGhKn8-CL9SCgCpK4ZSAM',
+  );
 });
 
 it('finishes a running write before it closes', async () => {
