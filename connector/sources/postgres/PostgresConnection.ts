@@ -153,10 +153,17 @@ export class PostgresConnection implements SqlConnection {
 
   private async sendQuery(
     query: pg.QueryArrayConfig<SqlValue[]> | string,
-  ): Promise<pg.QueryArrayResult<SqlValue[]>> {
+  ): Promise<pg.QueryResult<SqlValue[]>> {
     this.pendingQueryCount += 1;
     try {
-      return await this.client.query<SqlValue[], SqlValue[]>(query);
+      // With the driver's own promise, every result survives until a full garbage collection.
+      return await new Promise((resolve, reject) => {
+        this.client.query(
+          new pg.Query<SqlValue[], SqlValue[]>(query, (error, result) =>
+            error ? reject(error) : resolve(result),
+          ),
+        );
+      });
     } catch (error) {
       throw this.handleError(error, typeof query === 'string' ? undefined : query.name);
     } finally {
