@@ -1,5 +1,6 @@
 import iconv from 'iconv-lite';
 import { PostgresQueryCompiler, sql } from 'kysely';
+import pg from 'pg';
 
 import type { Source } from '../Source';
 import { checkServerUrl } from '../sql/checkServerUrl';
@@ -10,17 +11,14 @@ import { SqlSource } from '../sql/SqlSource';
 import { PostgresConnection } from './PostgresConnection';
 import { readPostgresTables } from './readPostgresTables';
 
-/** The types whose text is already canonical, and bool. `nativeType` starts with the name. */
-const JSON_TYPE_PATTERN = /^(?:text|varchar|int[248]|numeric|date|uuid|bool) /;
+/** The types whose text is already canonical. `nativeType` starts with the name. */
+const JSON_TYPE_PATTERN = /^(?:text|varchar|int[248]|numeric|date|uuid) /;
 
-/** A number is cast too: as a JSON number it would be rounded by its reader. */
+/** json_object makes every value a string, at about half the cost of row_to_json. */
 function buildJsonObject(table: SqlTable, columns: SqlColumn[]): Sql {
-  const fields = columns.map((column) => {
-    const { name, dataType } = column.schema;
-    const cast = sql.raw(dataType === 'bool' ? '' : '::text');
-    return sql`${referenceColumn(table, column)}${cast} as ${sql.id(name)}`;
-  });
-  return sql`(select row_to_json(rowpad_values.*) from (select ${sql.join(fields)}) rowpad_values)`;
+  const names = columns.map((column) => sql.raw(pg.escapeLiteral(column.schema.name)));
+  const texts = columns.map((column) => sql`${referenceColumn(table, column)}::text`);
+  return sql`pg_catalog.json_object(array[${sql.join(names)}], array[${sql.join(texts)}])`;
 }
 
 /** Columns keep their ordinals, so that adding or dropping an empty one changes no hash. */

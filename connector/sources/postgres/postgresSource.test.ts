@@ -66,6 +66,17 @@ describe.skipIf(!process.env.TEST_POSTGRES_URL)('PostgreSQL source (TEST_POSTGRE
     expect(row.rowVersion).toBe(rowVersion);
   });
 
+  it('forwards a column whose name has quotes and a backslash', async () => {
+    const name = `it's a \\ "size"`;
+    const { source, items } = await openItems(
+      `create table items (id serial primary key, "${name.replaceAll('"', '""')}" text)`,
+    );
+    await items.insertRow({ [name]: 'L' });
+    const selection = { ...items.selection, forwardedColumns: [name] };
+    const [row] = await source.readRows(selection, { limit: 1 });
+    expect(JSON.parse(row.valuesJson)).toEqual({ [name]: 'L' });
+  });
+
   it('names the column whose type refuses a text', async () => {
     const { items } = await openItems('create table items (id int primary key, data json)');
     await expect(items.insertRow({ id: '1', data: '{secret' })).rejects.toMatchObject({

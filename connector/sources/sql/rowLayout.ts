@@ -17,6 +17,12 @@ import type { Sql, SqlColumn } from './SqlDialect';
 /** `length` reads no blob content; its rows are decoded only after digests replace the lengths. */
 export type BlobMode = 'digest' | 'length';
 
+interface ResultEntry {
+  column: SqlColumn;
+  /** In a result row. */
+  index: number;
+}
+
 /**
  * The result columns of a row, in order: scalar columns (the key first), blob columns, the texts
  * of each lookup, the hash of the scalar columns if the engine computes it, the object of the JSON
@@ -26,8 +32,10 @@ export interface RowLayout {
   scalarColumns: SqlColumn[];
   blobColumns: SqlColumn[];
   jsonColumns: SqlColumn[];
-  /** The other selected columns, each with its index in the result. */
-  valueEntries: { column: SqlColumn; index: number }[];
+  /** The other selected columns. */
+  valueEntries: ResultEntry[];
+  /** The columns of the rowVersion that the engine does not hash. */
+  versionEntries: ResultEntry[];
   hashIndex: number;
   jsonIndex: number;
   identityIndex: number;
@@ -40,9 +48,7 @@ const isScalar = (column: SqlColumn) => !isBlob(column);
 
 function createRowLayout(selection: ResolvedSelection): RowLayout {
   const { dialect, table, keyColumns, forwardedColumns, lookups } = selection;
-  const jsonColumns = forwardedColumns.filter(
-    (column) => !keyColumns.includes(column) && dialect.json?.supportsColumn(column),
-  );
+  const jsonColumns = forwardedColumns.filter((column) => dialect.json?.supportsColumn(column));
   const columns = selection.columns.filter((column) => !jsonColumns.includes(column));
   const fetchedColumns = (dialect.hashColumns ? columns : table.columns).filter(isScalar);
   const scalarColumns = [...new Set([...keyColumns, ...fetchedColumns])];
@@ -50,11 +56,13 @@ function createRowLayout(selection: ResolvedSelection): RowLayout {
   const resultColumns = [...scalarColumns, ...blobColumns];
   const hashIndex = resultColumns.length + lookups.flatMap((lookup) => lookup.textColumns).length;
   const jsonIndex = hashIndex + (dialect.hashColumns ? 1 : 0);
+  const createEntry = (column: SqlColumn) => ({ column, index: resultColumns.indexOf(column) });
   return {
     scalarColumns,
     blobColumns,
     jsonColumns,
-    valueEntries: columns.map((column) => ({ column, index: resultColumns.indexOf(column) })),
+    valueEntries: columns.map(createEntry),
+    versionEntries: (dialect.hashColumns ? blobColumns : resultColumns).map(createEntry),
     hashIndex,
     jsonIndex,
     identityIndex: jsonIndex + (jsonColumns.length > 0 ? 1 : 0),
@@ -109,30 +117,25 @@ export function decodeKey({ keyColumns }: ResolvedSelection, resultRow: SqlValue
   });
 }
 
-/** Nulls are omitted, so that adding or dropping an empty column changes no rowVersion. */
-function serializeColumns(
-  columns: SqlColumn[],
-  resultRow: SqlValue[],
-  firstIndex: number,
-): string[] {
-  return columns.flatMap((column, index) => {
-    const storedValue = resultRow[firstIndex + index] ?? null;
-    if (storedValue === null) return [];
-    const text = decodeText(storedValue);
-    return [`${column.schema.name}\0${typeof storedValue}\0${text.length}\0${text}`];
-  });
-}
-
 function computeRowVersion(
-  selection: ResolvedSelection,
+  { dialect }: ResolvedSelection,
   layout: RowLayout,
-  row: SqlValue[],
+  resultRow: SqlValue[],
 ): string {
-  const scalarHash = selection.dialect.hashColumns && String(row[layout.hashIndex]);
-  const blobParts = serializeColumns(layout.blobColumns, row, layout.scalarColumns.length);
-  if (scalarHash && blobParts.length === 0) return scalarHash;
-  const scalarParts = scalarHash ? [scalarHash] : serializeColumns(layout.scalarColumns, row, 0);
-  return computeDigest([...scalarParts, ...blobParts].sort().join('\0'));
+  const parts: string[] = [];
+  for (const { column, index } of layout.versionEntries) {
+    const storedValue = resultRow[index] ?? null;
+    // Nulls are omitted, so that adding or dropping an empty column changes no rowVersion.
+    if (storedValue === null) continue;
+    const text = decodeText(storedValue);
+    parts.push(`${column.schema.name}\0${typeof storedValue}\0${text.length}\0${text}`);
+  }
+  if (dialect.hashColumns) {
+    const scalarHash = String(resultRow[layout.hashIndex]);
+    if (parts.length === 0) return scalarHash;
+    parts.push(scalarHash);
+  }
+  return computeDigest(parts.sort().join('\0'));
 }
 
 export function decodeRow(selection: ResolvedSelection, resultRow: SqlValue[]): SourceRow {
