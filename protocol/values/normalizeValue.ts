@@ -27,7 +27,7 @@ export type ValueProblem =
 export type NormalizedValue = { value: FieldValue } | { problem: ValueProblem };
 
 /** Doubles hold every decimal of up to 15 significant digits. */
-const MAX_EXACT_DOUBLE_DIGITS = 15;
+export const MAX_EXACT_DOUBLE_DIGITS = 15;
 const SURROGATE_PAIR_PATTERN = /[\ud800-\udbff][\udc00-\udfff]/g;
 /** NUL and unpaired surrogates, which databases refuse or replace. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/;

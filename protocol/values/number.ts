@@ -8,10 +8,16 @@ export interface NumberSeparators {
 }
 
 const PLAIN_NUMBER_PATTERN = /^(-?)(\d+)(?:\.(\d+))?$/;
+/** No leading zero, and no sign on zero. */
+const CANONICAL_NUMBER_PATTERN = /^(?:-(?=[0.]*[1-9]))?(?:0|[1-9]\d*)(?:\.\d+)?$/;
 const NUMBER_PATTERN = /^[+-]?(?=\.?\d)\d*(?:\.(\d*))?(?:e([+-]?\d{1,4}))?$/i;
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** Groups of three (1_234_567), or the Indian system (12_34_567), with `_` as the separator. */
 const GROUPED_INTEGER_PATTERN = /^[+-]?(?:[1-9]\d{0,2}(?:_\d{3})+|[1-9]\d?(?:_\d{2})+_\d{3})$/;
+
+export function isCanonicalNumber(text: string): boolean {
+  return CANONICAL_NUMBER_PATTERN.test(text);
+}
 
 /** The number of decimal places that a canonical number is written with. */
 export function getScale(canonicalNumber: string): number {
@@ -21,7 +27,9 @@ export function getScale(canonicalNumber: string): number {
 
 /** Converts `1.50` or `1e3` to a plain decimal string with the same scale; otherwise undefined. */
 export function parseNumberText(text: string): string | undefined {
-  const match = text.length <= MAX_NUMBER_DIGITS ? NUMBER_PATTERN.exec(text) : null;
+  if (text.length > MAX_NUMBER_DIGITS) return undefined;
+  if (isCanonicalNumber(text)) return text;
+  const match = NUMBER_PATTERN.exec(text);
   if (!match) return undefined;
   const exponent = Number(match[2] ?? 0);
   if (Math.abs(exponent) > MAX_NUMBER_DIGITS) return undefined;

@@ -16,10 +16,13 @@ import type { ColumnCodec, ColumnType, StoredValue } from '../sql/SqlDialect';
 
 /** Later digits of a double are the noise of binary arithmetic. */
 const DOUBLE_DIGIT_COUNT = 15;
+/** Any 18 digits fit in 64 bits. */
+const SMALL_INTEGER_PATTERN = /^-?\d{1,18}$/;
 const TEMPORAL_TYPE_PATTERN = /DATE|TIMESTAMP/i;
 
 /** Returns undefined for a number that neither an INTEGER nor a REAL holds exactly. */
 function encodeNumber(text: string): StoredValue | undefined {
+  if (SMALL_INTEGER_PATTERN.test(text)) return BigInt(text);
   const canonicalNumber = parseNumberText(text);
   if (canonicalNumber === undefined) return undefined;
   const number = new Decimal(canonicalNumber);
