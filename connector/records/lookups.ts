@@ -25,6 +25,7 @@ function bindLookup(field: string, lookup: Lookup): LookupBinding {
       keyColumns: [valueField],
       columns: [...new Set([valueField, ...textColumns, ...Object.values(copyFields ?? {})])],
       lookups: isTextJoined ? [{ ...join, column: valueField }] : [],
+      omitsRowVersion: true,
     },
     searchColumns: isTextJoined ? [valueField] : textColumns,
     copyFields,

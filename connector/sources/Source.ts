@@ -55,6 +55,8 @@ export interface RowSelection {
   lookups: LookupJoin[];
   /** Those of `columns` that the caller only sends on, so that they may stay in `valuesJson`. */
   forwardedColumns?: string[];
+  /** The caller ignores `rowVersion`, so the source need not read the other columns for it. */
+  omitsRowVersion?: boolean;
 }
 
 /** The canonical text of each of `keyColumns`, in order. */

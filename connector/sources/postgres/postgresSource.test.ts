@@ -77,6 +77,15 @@ describe.skipIf(!process.env.TEST_POSTGRES_URL)('PostgreSQL source (TEST_POSTGRE
     expect(JSON.parse(row.valuesJson)).toEqual({ [name]: 'L' });
   });
 
+  it('evaluates no unselected column when it omits the rowVersion', async () => {
+    const { source } = await openItems(`create table items (id int primary key);
+      insert into items values (1);
+      create view ratios as select id, 1 / (id - 1) as ratio, int4send(1 / (id - 1)) as photo from items`);
+    const selection = { table: 'ratios', keyColumns: ['id'], columns: ['id'], lookups: [] };
+    const rows = await source.readRows({ ...selection, omitsRowVersion: true }, { limit: 1 });
+    expect(rows).toMatchObject([{ values: { id: '1' } }]);
+  });
+
   it('names the column whose type refuses a text', async () => {
     const { items } = await openItems('create table items (id int primary key, data json)');
     await expect(items.insertRow({ id: '1', data: '{secret' })).rejects.toMatchObject({

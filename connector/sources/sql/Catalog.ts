@@ -27,6 +27,8 @@ export interface ResolvedSelection {
   isKeyEnforced: boolean;
   columns: SqlColumn[];
   forwardedColumns: SqlColumn[];
+  /** What the rowVersion covers: every column of the table, or none. */
+  versionColumns: SqlColumn[];
   lookups: ResolvedLookup[];
   statements: LRUCache<string, CompiledStatement>;
 }
@@ -82,6 +84,7 @@ export class Catalog {
         table.primaryKey.every((name) => selection.keyColumns.includes(name)),
       columns: selection.columns.map((name) => findColumn(table, name)),
       forwardedColumns: selection.forwardedColumns?.map((name) => findColumn(table, name)) ?? [],
+      versionColumns: selection.omitsRowVersion ? [] : table.columns,
       lookups: selection.lookups.map((lookup) => {
         const lookupTable = this.findTable(lookup.table);
         return {

@@ -31,6 +31,7 @@ interface ResultEntry {
 export interface RowLayout {
   scalarColumns: SqlColumn[];
   blobColumns: SqlColumn[];
+  hashedColumns: SqlColumn[];
   jsonColumns: SqlColumn[];
   /** The other selected columns. */
   valueEntries: ResultEntry[];
@@ -47,22 +48,26 @@ const isBlob = (column: SqlColumn) => column.schema.dataType === 'blob';
 const isScalar = (column: SqlColumn) => !isBlob(column);
 
 function createRowLayout(selection: ResolvedSelection): RowLayout {
-  const { dialect, table, keyColumns, forwardedColumns, lookups } = selection;
+  const { dialect, table, keyColumns, forwardedColumns, versionColumns, lookups } = selection;
   const jsonColumns = forwardedColumns.filter((column) => dialect.json?.supportsColumn(column));
-  const columns = selection.columns.filter((column) => !jsonColumns.includes(column));
-  const fetchedColumns = (dialect.hashColumns ? columns : table.columns).filter(isScalar);
-  const scalarColumns = [...new Set([...keyColumns, ...fetchedColumns])];
-  const blobColumns = table.columns.filter(isBlob);
+  const valueColumns = selection.columns.filter((column) => !jsonColumns.includes(column));
+  const hashedColumns = dialect.hashColumns ? versionColumns.filter(isScalar) : [];
+  const unhashedColumns = versionColumns.filter((column) => !hashedColumns.includes(column));
+  const fetchedColumns = [...valueColumns, ...unhashedColumns];
+  const scalarColumns = [...new Set([...keyColumns, ...fetchedColumns.filter(isScalar)])];
+  // All or none, because the digests of a row are cached together.
+  const blobColumns = fetchedColumns.some(isBlob) ? table.columns.filter(isBlob) : [];
   const resultColumns = [...scalarColumns, ...blobColumns];
-  const hashIndex = resultColumns.length + lookups.flatMap((lookup) => lookup.textColumns).length;
-  const jsonIndex = hashIndex + (dialect.hashColumns ? 1 : 0);
   const createEntry = (column: SqlColumn) => ({ column, index: resultColumns.indexOf(column) });
+  const hashIndex = resultColumns.length + lookups.flatMap((lookup) => lookup.textColumns).length;
+  const jsonIndex = hashIndex + (hashedColumns.length > 0 ? 1 : 0);
   return {
     scalarColumns,
     blobColumns,
+    hashedColumns,
     jsonColumns,
-    valueEntries: columns.map(createEntry),
-    versionEntries: (dialect.hashColumns ? blobColumns : resultColumns).map(createEntry),
+    valueEntries: valueColumns.map(createEntry),
+    versionEntries: unhashedColumns.map(createEntry),
     hashIndex,
     jsonIndex,
     identityIndex: jsonIndex + (jsonColumns.length > 0 ? 1 : 0),
@@ -80,7 +85,7 @@ export function buildRowResults(
   blobMode: BlobMode,
 ): { results: Sql[]; digestIndexes: number[] } {
   const { dialect, table, lookups } = selection;
-  const { scalarColumns, blobColumns, jsonColumns } = getRowLayout(selection);
+  const { scalarColumns, blobColumns, hashedColumns, jsonColumns } = getRowLayout(selection);
   const results = [
     ...scalarColumns.map((column) => selectColumn(referenceColumn(table, column), column)),
     ...blobColumns.map((column) => {
@@ -94,7 +99,9 @@ export function buildRowResults(
       ),
     ),
   ];
-  if (dialect.hashColumns) results.push(dialect.hashColumns(table, table.columns.filter(isScalar)));
+  if (dialect.hashColumns && hashedColumns.length > 0) {
+    results.push(dialect.hashColumns(table, hashedColumns));
+  }
   if (dialect.json && jsonColumns.length > 0) {
     results.push(dialect.json.buildObject(table, jsonColumns));
   }
@@ -117,11 +124,7 @@ export function decodeKey({ keyColumns }: ResolvedSelection, resultRow: SqlValue
   });
 }
 
-function computeRowVersion(
-  { dialect }: ResolvedSelection,
-  layout: RowLayout,
-  resultRow: SqlValue[],
-): string {
+function computeRowVersion(layout: RowLayout, resultRow: SqlValue[]): string {
   const parts: string[] = [];
   for (const { column, index } of layout.versionEntries) {
     const storedValue = resultRow[index] ?? null;
@@ -130,11 +133,9 @@ function computeRowVersion(
     const text = decodeText(storedValue);
     parts.push(`${column.schema.name}\0${typeof storedValue}\0${text.length}\0${text}`);
   }
-  if (dialect.hashColumns) {
-    const scalarHash = String(resultRow[layout.hashIndex]);
-    if (parts.length === 0) return scalarHash;
-    parts.push(scalarHash);
-  }
+  const engineHash = layout.hashedColumns.length > 0 ? String(resultRow[layout.hashIndex]) : '';
+  if (parts.length === 0) return engineHash;
+  if (engineHash) parts.push(engineHash);
   return computeDigest(parts.sort().join('\0'));
 }
 
@@ -152,7 +153,7 @@ export function decodeRow(selection: ResolvedSelection, resultRow: SqlValue[]): 
       .filter((text) => text !== null && text !== '');
     if (texts.length > 0) lookupTexts[column.schema.name] = texts.join(' ');
   }
-  const rowVersion = computeRowVersion(selection, layout, resultRow);
+  const rowVersion = computeRowVersion(layout, resultRow);
   const row: SourceRow = { key: decodeKey(selection, resultRow), values, lookupTexts, rowVersion };
   if (layout.jsonColumns.length > 0) row.valuesJson = String(resultRow[layout.jsonIndex]);
   return row;

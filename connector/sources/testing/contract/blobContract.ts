@@ -59,6 +59,16 @@ export function describeBlobContract({ openTables }: ContractContext): void {
     expect((await photos.updateRow(['1'], { caption: 'Seal' })).values.photo).toBe(values.photo);
   });
 
+  it.each(['caption', 'photo'])(
+    'reads the same %s when it omits the rowVersion',
+    async (column) => {
+      const { source, selection, readRow } = await openTables(photosTable);
+      const lookupSelection = { ...selection, columns: [column], omitsRowVersion: true };
+      const [row] = await source.readRows(lookupSelection, { limit: 1 });
+      expect(row.values).toEqual({ [column]: (await readRow('1')).values[column] });
+    },
+  );
+
   it('returns the same row from a write, a first read and a repeated read', async () => {
     const photos = await openTables(photosTable);
     const row = await photos.insertRow({ id: '3', photo: createBytes(500) });
