@@ -1,66 +1,37 @@
-import type { DataType } from '@rowpad/protocol/form';
-import { compareText, compareValues } from '@rowpad/protocol/values/compareValues';
 import { isEmptyValue } from '@rowpad/protocol/values/normalizeValue';
 
 import type { RowKey } from '../Source';
 import type { FileRow, FileTable } from './FileDocument';
-import { forEachYielding } from './forEachYielding';
+import { forEachYielding, mapYielding } from './forEachYielding';
+import { compareKeys, createKeyPart, type KeyPart } from './keyOrder';
 import { getColumns, type IndexedColumn } from './tableSchema';
 
-const CANONICAL_NUMBER_PATTERN = /^-?\d+(?:\.\d+)?$/;
 const MAX_LISTED_ROW_COUNT = 5;
-
-/** A numeric column may hold a note in place of a number, which then has no `number`. */
-interface KeyPart {
-  text: string;
-  number?: number;
-}
-
-interface KeyGroup {
-  parts: KeyPart[];
-  rows: FileRow[];
-}
-
-function createKeyPart(text: string, dataType: DataType | undefined): KeyPart {
-  const isNumeric = dataType === 'int' || dataType === 'decimal';
-  if (!isNumeric || !CANONICAL_NUMBER_PATTERN.test(text)) return { text };
-  // 2.50 and 2.5 are one key.
-  return { text: text.includes('.') ? text.replace(/\.?0+$/, '') : text, number: Number(text) };
-}
-
-function compareKeyPart(left: KeyPart, right: KeyPart): number {
-  if (left.number !== undefined && right.number !== undefined) {
-    return left.number - right.number || compareValues(left.text, right.text, 'decimal');
-  }
-  if (left.number !== undefined) return -1;
-  return right.number !== undefined ? 1 : compareText(left.text, right.text);
-}
-
-function compareKeys(left: KeyPart[], right: KeyPart[]): number {
-  for (const [index, leftPart] of left.entries()) {
-    const order = compareKeyPart(leftPart, right[index] ?? leftPart);
-    if (order !== 0) return order;
-  }
-  return 0;
-}
-
-function formatKey(parts: KeyPart[]): string {
-  const texts = parts.map((part) => part.text);
-  return texts.length === 1 ? texts.join() : JSON.stringify(texts);
-}
 
 export function getRowKey(row: FileRow, keyColumns: IndexedColumn[]): RowKey {
   return keyColumns.map(({ index }) => String(row.values[index] ?? ''));
 }
 
-/** The rows of a table, grouped by the values of some columns. */
+/** A binary search: the rows for which `isLeading` holds must precede all others. */
+function countLeadingRows(rows: FileRow[], isLeading: (row: FileRow) => boolean): number {
+  let low = 0;
+  let high = rows.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const row = rows[middle];
+    if (row && isLeading(row)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The rows of a table, sorted by some columns. Every save builds it anew, so it holds no keys. */
 export class RowIndex {
   readonly #table: FileTable;
   readonly #columns: IndexedColumn[];
-  readonly #groupsByKey = new Map<string, KeyGroup>();
   readonly #rowsWithEmptyKey: FileRow[] = [];
-  #duplicateGroup: KeyGroup | undefined;
-  #sortedGroups: KeyGroup[] | undefined;
+  #sortedRows: FileRow[] = [];
+  #duplicateRow: FileRow | undefined;
 
   private constructor(table: FileTable, columnNames: string[]) {
     this.#table = table;
@@ -69,32 +40,36 @@ export class RowIndex {
 
   static async build(table: FileTable, columnNames: string[]): Promise<RowIndex> {
     const index = new RowIndex(table, columnNames);
-    await forEachYielding(table.rows, (row) => index.#addRow(row));
+    await index.#addRows();
     return index;
   }
 
   findRows(key: RowKey): FileRow[] {
-    return this.#groupsByKey.get(formatKey(this.#createParts(key)))?.rows ?? [];
+    const { start, end } = this.#findRange(key);
+    return this.#sortedRows.slice(start, end);
+  }
+
+  findFirstRow(key: RowKey): FileRow | undefined {
+    const { start, end } = this.#findRange(key);
+    return start < end ? this.#sortedRows[start] : undefined;
   }
 
   /** Rows in key order, starting after the key `after`. */
   *iterateRows(after: RowKey | undefined, isDescending: boolean): Generator<FileRow> {
-    const groups = this.#getSortedGroups();
-    const step = isDescending ? -1 : 1;
-    let groupIndex = isDescending ? groups.length - 1 : 0;
-    if (after) {
-      const precedingCount = this.#countPrecedingGroups(this.#createParts(after));
-      const equalCount = Math.min(this.findRows(after).length, 1);
-      groupIndex = isDescending ? precedingCount - 1 : precedingCount + equalCount;
-    }
-    for (; groupIndex >= 0 && groupIndex < groups.length; groupIndex += step) {
-      yield* groups[groupIndex]?.rows ?? [];
+    const rows = this.#sortedRows;
+    const { start, end } = after ? this.#findRange(after) : { start: rows.length, end: 0 };
+    for (let index = isDescending ? start - 1 : end; ; index += isDescending ? -1 : 1) {
+      const row = rows[index];
+      if (!row) return;
+      yield row;
     }
   }
 
   /** Why the columns do not identify each row, or undefined if they do. */
   describeProblem(): string | undefined {
-    if (this.#duplicateGroup) return this.describeDuplicate(this.#duplicateGroup.rows);
+    if (this.#duplicateRow) {
+      return this.describeDuplicate(this.findRows(getRowKey(this.#duplicateRow, this.#columns)));
+    }
     if (this.#rowsWithEmptyKey.length === 0) return undefined;
     return this.#describeRows('is empty', this.#rowsWithEmptyKey);
   }
@@ -116,44 +91,50 @@ export class RowIndex {
     );
   }
 
-  #createParts(key: RowKey): KeyPart[] {
-    return key.map((text, index) => createKeyPart(text, this.#columns[index]?.dataType));
-  }
-
-  #addRow(row: FileRow): void {
-    const key = getRowKey(row, this.#columns);
-    if (key.some(isEmptyValue)) {
-      this.#rowsWithEmptyKey.push(row);
-      return;
-    }
-    const parts = this.#createParts(key);
-    const keyText = formatKey(parts);
-    const group = this.#groupsByKey.get(keyText);
-    if (group) {
-      group.rows.push(row);
-      this.#duplicateGroup ??= group;
-    } else {
-      this.#groupsByKey.set(keyText, { parts, rows: [row] });
-    }
-  }
-
-  #getSortedGroups(): KeyGroup[] {
-    this.#sortedGroups ??= [...this.#groupsByKey.values()].sort((left, right) =>
-      compareKeys(left.parts, right.parts),
+  #getParts({ values }: FileRow): KeyPart[] {
+    return this.#columns.map(({ index, dataType }) =>
+      createKeyPart(String(values[index]), dataType),
     );
-    return this.#sortedGroups;
   }
 
-  #countPrecedingGroups(parts: KeyPart[]): number {
-    const groups = this.#getSortedGroups();
-    let low = 0;
-    let high = groups.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (compareKeys(groups[middle]?.parts ?? [], parts) < 0) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+  /** Most tables are in the order of their key, which then needs no sort and has no duplicate. */
+  async #addRows(): Promise<void> {
+    let isAscending = true;
+    let previousParts: KeyPart[] | undefined;
+    await forEachYielding(this.#table.rows, (row) => {
+      if (this.#columns.some(({ index }) => isEmptyValue(row.values[index]))) {
+        this.#rowsWithEmptyKey.push(row);
+        return;
+      }
+      const parts = this.#getParts(row);
+      isAscending &&= !previousParts || compareKeys(previousParts, parts) < 0;
+      previousParts = parts;
+      this.#sortedRows.push(row);
+    });
+    if (!isAscending) await this.#sortRows();
+  }
+
+  async #sortRows(): Promise<void> {
+    const entries = await mapYielding(this.#sortedRows, (row) => ({
+      row,
+      parts: this.#getParts(row),
+    }));
+    entries.sort((left, right) => compareKeys(left.parts, right.parts));
+    this.#sortedRows = entries.map(({ row }) => row);
+    this.#duplicateRow = entries.find(({ parts }, index) => {
+      const nextEntry = entries[index + 1];
+      return nextEntry && compareKeys(parts, nextEntry.parts) === 0;
+    })?.row;
+  }
+
+  /** The indexes of the rows with `key`, or the empty range where they would be. */
+  #findRange(key: RowKey): { start: number; end: number } {
+    const parts = key.map((text, index) => createKeyPart(text, this.#columns[index]?.dataType));
+    const compareRow = (row: FileRow) => compareKeys(this.#getParts(row), parts);
+    return {
+      start: countLeadingRows(this.#sortedRows, (row) => compareRow(row) < 0),
+      end: countLeadingRows(this.#sortedRows, (row) => compareRow(row) <= 0),
+    };
   }
 }
 

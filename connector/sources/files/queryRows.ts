@@ -29,9 +29,15 @@ async function createLookupReader(tables: FileTable[], table: FileTable, lookup:
   const lookupIndex = await getRowIndex(lookupTable, [lookup.valueColumn]);
   const readValue = createColumnReader(table, lookup.column);
   const textReaders = lookup.textColumns.map((name) => createColumnReader(lookupTable, name));
-  const readText: TextReader = (row) => {
-    const [lookupRow] = lookupIndex.findRows([readValue(row) ?? '']);
+  const findText = (value: string) => {
+    const lookupRow = lookupIndex.findFirstRow([value]);
     return lookupRow && textReaders.flatMap((read) => read(lookupRow) ?? []).join(' ');
+  };
+  const textsByValue = new Map<string, string | undefined>();
+  const readText: TextReader = (row) => {
+    const value = readValue(row) ?? '';
+    if (!textsByValue.has(value)) textsByValue.set(value, findText(value));
+    return textsByValue.get(value);
   };
   return [lookup.column, readText] as const;
 }
@@ -103,7 +109,7 @@ export async function createRowConverter(tables: FileTable[], selection: RowSele
         return text === undefined ? [] : [[name, text] as const];
       }),
     ),
-    rowVersion: computeRowVersion(table, row),
+    rowVersion: selection.omitsRowVersion ? '' : computeRowVersion(table, row),
   });
 }
 
