@@ -149,6 +149,16 @@ describe('desktop edits', () => {
     expect(readdirSync(dirname(items.path))).toEqual(['items.csv']);
   });
 
+  it('made during a transaction are seen once it has failed', async () => {
+    const items = await openCsv(TEXT);
+    const writing = items.source.runTransaction(async (transaction) => {
+      await transaction.deleteRow(items.selection, ['1']);
+      writeFileSync(items.path, TEXT.replace('Nut', 'Pin'));
+    });
+    await Promise.allSettled([writing]);
+    expect((await items.readRow('2')).values.Name).toBe('Pin');
+  });
+
   it.each(['~$items.csv', '.~lock.items.csv#'])('block writes while %s exists', async (name) => {
     const items = await openCsv(TEXT);
     const lockPath = join(dirname(items.path), name);

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { SourceError } from '../SourceError';
 
-const TIME_SLICE_MS = 8;
+const TIME_SLICE_MS = 2;
 
 /**
  * Calls `visit` for each item until it returns 'stop', and returns to the event loop after every

@@ -6,7 +6,7 @@ import type { Source } from '../Source';
 import { commitTransaction } from './commitTransaction';
 import type { FileFormat } from './FileDocument';
 import { convertFileError } from './fileErrors';
-import { FileStore } from './FileStore';
+import { type FileSnapshot, FileStore } from './FileStore';
 import { FileTransaction } from './FileTransaction';
 import { listNumberedViews } from './numberedViews';
 import { findRow, queryRows } from './queryRows';
@@ -17,9 +17,26 @@ import { getColumn, getColumns, getTable } from './tableSchema';
 export async function openFileSource(path: string, format: FileFormat): Promise<Source> {
   const store = new FileStore(resolve(path), format);
   const runExclusively = pLimit(1);
+  /** Set while a transaction runs, which checks the file when it starts and when it commits. */
+  let transactionBase: FileSnapshot | undefined;
 
   async function loadTables() {
-    return (await store.loadSnapshot()).document.tables;
+    return (transactionBase ?? (await store.loadSnapshot())).document.tables;
+  }
+
+  async function runTransaction<Result>(work: (transaction: FileTransaction) => Promise<Result>) {
+    const base = await store.loadSnapshot();
+    const transaction = new FileTransaction(base.document);
+    transactionBase = base;
+    try {
+      const result = await work(transaction);
+      await commitTransaction(store, base, transaction).catch((error: unknown) => {
+        throw convertFileError(error, 'write', store.path);
+      });
+      return result;
+    } finally {
+      transactionBase = undefined;
+    }
   }
 
   async function describeKeyProblem(tableName: string, columnNames: string[]) {
@@ -48,16 +65,7 @@ export async function openFileSource(path: string, format: FileFormat): Promise<
       const row = await findRow(table, selection.keyColumns, key);
       return row?.blobs?.get(getColumn(table, columnName).index) ?? null;
     },
-    runTransaction: (work) =>
-      runExclusively(async () => {
-        const base = await store.loadSnapshot();
-        const transaction = new FileTransaction(base.document);
-        const result = await work(transaction);
-        await commitTransaction(store, base, transaction).catch((error: unknown) => {
-          throw convertFileError(error, 'write', store.path);
-        });
-        return result;
-      }),
+    runTransaction: (work) => runExclusively(() => runTransaction(work)),
     getTransactionOutcome: async () => 'unknown',
     // No handle stays open, so closing only waits for the transactions under way.
     close: () => runExclusively(() => undefined),
