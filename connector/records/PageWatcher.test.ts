@@ -1,3 +1,4 @@
+import { MAX_WAIT_SECONDS } from '@rowpad/protocol/limits';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startTestConnector } from '../http/testing/startTestConnector';
@@ -42,6 +43,14 @@ it.each(['', 'W/'])('returns 304 for a matching %sETag', async (prefix) => {
 it('returns 304 when the wait ends without a change', async () => {
   const { client } = await startTestConnector();
   expect((await client.watchPage(await client.getPage(), {}, { waitSeconds: 1 })).status).toBe(304);
+});
+
+it('holds a request for at most MAX_WAIT_SECONDS', async () => {
+  const { client } = await startTestConnector();
+  const waitForChange = vi.spyOn(PageWatcher.prototype, 'waitForChange').mockResolvedValue();
+  onTestFinished(() => waitForChange.mockRestore());
+  await client.watchPage(await client.getPage(), {}, { waitSeconds: 3_600 });
+  expect(waitForChange.mock.calls).toMatchObject([[{ timeoutMs: MAX_WAIT_SECONDS * 1000 }]]);
 });
 
 it('returns a page that changed before the request', async () => {
