@@ -1,3 +1,5 @@
+import { transcode } from 'node:buffer';
+
 import type { RecordPage } from '@rowpad/protocol/api';
 
 import type { SourceRow } from '../sources/Source';
@@ -7,13 +9,13 @@ const VALUES_START = '"values":{';
 
 /** Adds the `valuesJson` of each of `rows` to the values of its record, without parsing it. */
 export function serializePage(page: RecordPage, rows: SourceRow[]): Buffer {
-  const json = JSON.stringify(page);
-  let rowIndex = 0;
-  const mergedJson = json.replaceAll(VALUES_START, (_match, offset: number) => {
-    const valuesJson = rows[rowIndex++]?.valuesJson;
-    if (valuesJson === undefined) return VALUES_START;
-    const separator = json[offset + VALUES_START.length] === '}' ? '' : ',';
-    return `${VALUES_START}${valuesJson.slice(1, -1)}${separator}`;
-  });
-  return Buffer.from(mergedJson);
+  const json = JSON.stringify(page)
+    .split(VALUES_START)
+    .reduce((precedingJson, followingJson, partIndex) => {
+      const members = rows[partIndex - 1]?.valuesJson?.slice(1, -1) ?? '';
+      const separator = members === '' || followingJson.startsWith('}') ? '' : ',';
+      return precedingJson + VALUES_START + members + separator + followingJson;
+    });
+  // For text outside Latin-1, this takes a third of the time of Buffer.from(json).
+  return transcode(Buffer.from(json, 'utf16le'), 'utf16le', 'utf8');
 }
