@@ -75,7 +75,7 @@ export const changeRequestSchema = z.object({
   formId: nameSchema,
   key: keySchema.nullish(),
   op: changeOperationSchema,
-  values: z.record(z.string(), z.union([fieldValueSchema, z.number()])).default({}),
+  values: z.record(z.string(), z.union([...fieldValueSchema.options, z.number()])).default({}),
   baseRowVersion: z.string().max(200).nullish(),
   baseChildVersions: z
     .record(z.string(), z.array(z.string()))

@@ -2,7 +2,6 @@ import { hash } from 'node:crypto';
 
 import type { ChangeRequest } from '@rowpad/protocol/api';
 import type { FormRecord } from '@rowpad/protocol/record';
-import { compareText } from '@rowpad/protocol/values/compareValues';
 
 import { ApiError } from '../http/ApiError';
 import type { ApiServices } from '../http/ApiServices';
@@ -20,8 +19,10 @@ interface Execution {
   result: Promise<FormRecord | null>;
 }
 
-function sortEntries(object: object = {}): unknown[] {
-  return Object.entries(object).sort(([left], [right]) => compareText(left, right));
+function sortEntries(object: Record<string, unknown> = {}): unknown[] {
+  return Object.keys(object)
+    .sort()
+    .map((name) => [name, object[name]]);
 }
 
 /** Independent of property order, and of the device: a re-paired phone resends under a new token. */

@@ -83,6 +83,8 @@ export class Journal {
   constructor(dataDirectory: string) {
     this.database = openStateDatabase(dataDirectory, JOURNAL_DEFINITION);
     this.database.pragma('synchronous = NORMAL');
+    // No other process opens the journal, so no statement needs to lock and unlock its files.
+    this.database.pragma('locking_mode = EXCLUSIVE');
     this.statements = prepareStatements(this.database);
     this.runAtomically = this.database.transaction((writes: Write[]) => {
       for (const write of writes) write();

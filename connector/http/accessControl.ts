@@ -52,7 +52,8 @@ export async function registerRateLimit(
 
 /** Refuses every request to a route of `scope` that has no valid token. */
 export function requireDeviceInScope(scope: FastifyInstance): void {
-  scope.addHook('preParsing', async (request) => {
+  scope.addHook('preParsing', (request, _reply, _payload, done) => {
     requireDevice(request);
+    done();
   });
 }
