@@ -1,5 +1,3 @@
-import { transcode } from 'node:buffer';
-
 import type { RecordPage } from '@rowpad/protocol/api';
 
 import type { SourceRow } from '../sources/Source';
@@ -16,6 +14,5 @@ export function serializePage(page: RecordPage, rows: SourceRow[]): Buffer {
       const separator = members === '' || followingJson.startsWith('}') ? '' : ',';
       return precedingJson + VALUES_START + members + separator + followingJson;
     });
-  // For text outside Latin-1, this takes a third of the time of Buffer.from(json).
-  return transcode(Buffer.from(json, 'utf16le'), 'utf16le', 'utf8');
+  return Buffer.from(json);
 }
