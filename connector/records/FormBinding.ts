@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Control, FormDefinition } from '@rowpad/protocol/form';
 import {
   findParentLinks,
@@ -32,11 +34,14 @@ function indexControlsByField({ controls }: FormDefinition): Map<string, Control
  * A column that the source no longer has is left out, so the rest of the form keeps working.
  */
 export class FormBinding {
+  readonly id = randomUUID();
   readonly form: FormDefinition;
   readonly table: TableSchema;
   readonly selection: RowSelection;
   /** `selection`, for rows that are only serialized. */
   readonly pageSelection: RowSelection;
+  /** `selection` without values, for rows that are only compared. */
+  readonly signatureSelection: RowSelection;
   readonly readableColumns: ReadonlyMap<string, ColumnSchema>;
   readonly writableFields: ReadonlySet<string>;
   /** The `childField` of each sub form whose child this form is. */
@@ -86,6 +91,7 @@ export class FormBinding {
       .filter((column) => column !== updatedAt && column !== updatedBy)
       .flatMap(({ name }) => (this.findConvertingControl(name) ? [] : name));
     this.pageSelection = { ...this.selection, forwardedColumns };
+    this.signatureSelection = { ...this.selection, columns: [] };
     this.isStoredAsShown =
       this.selection.columns.length === columns.length &&
       columns.every(({ name }) => !this.findConvertingControl(name));

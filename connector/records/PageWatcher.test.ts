@@ -26,6 +26,18 @@ describeEachEngine('a held request', (engine) => {
     ]);
   });
 
+  it('returns a desktop edit of a lookup text', async () => {
+    const { database, heldResponse } = await startWithHeldRequest({ engine });
+    await database.execute("UPDATE customers SET last_name = 'Berg' WHERE id = 1");
+    expect((await heldResponse).body.records[0].lookupTexts.customer_id).toBe('Leonie Berg');
+  });
+
+  it('returns the fields of a changed form', async () => {
+    const { settings, heldResponse } = await startWithHeldRequest({ engine });
+    settings.forms = settings.forms.map((form) => ({ ...form, controls: [] }));
+    expect((await heldResponse).body.records[0].values).not.toHaveProperty('quantity');
+  });
+
   it('returns a desktop edit', async () => {
     const { database, heldResponse } = await startWithHeldRequest({ engine });
     await database.execute('UPDATE orders SET quantity = 9 WHERE id = 1');
@@ -94,16 +106,20 @@ it('does not count a held request whose client has left', async () => {
 });
 
 describe('a page of orders that shows record 1', () => {
-  async function countReadsAfterWrite(query, write) {
+  async function countReadsAfterWrite(query, write, signature = 's2') {
     vi.useFakeTimers();
     onTestFinished(() => vi.useRealTimers());
     const selection = { table: 'orders', lookups: [{ table: 'customers' }] };
-    const readPage = vi.fn(async () => ({ etag: 'v1', recordKeys: ['1'] }));
+    const readPage = vi.fn(async () => ({
+      etag: 'v1',
+      recordKeys: ['1'],
+      getSignature: () => 's1',
+    }));
     const catalog = {
       getSnapshot: async () => ({ getBinding: () => ({ selection }) }),
       withBinding: (_formId, work) => work({ selection }),
     };
-    const watcher = new PageWatcher(catalog, { readPage }, 1);
+    const watcher = new PageWatcher(catalog, { readPage, readSignature: async () => signature }, 1);
     const { signal } = new AbortController();
     void watcher.waitForChange({ pageRequest: query, etag: 'v1', timeoutMs: 10_000, signal });
     await vi.advanceTimersByTimeAsync(0);
@@ -123,6 +139,10 @@ describe('a page of orders that shows record 1', () => {
     [{ key: '1' }, {}],
   ])('with the query %j is reread at once after %j', async (query, write) => {
     expect(await countReadsAfterWrite(query, write)).toBe(1);
+  });
+
+  it('is reread for the stamp of an insert that a poll has already seen', async () => {
+    expect(await countReadsAfterWrite({}, { keyAfter: '1' }, 's1')).toBe(1);
   });
 
   it.each([

@@ -4,7 +4,7 @@ import { ApiError } from '../http/ApiError';
 import type { PageRequest } from './createRowQuery';
 import type { FormCatalog } from './FormCatalog';
 import type { RecordReader, SerializedPage } from './RecordReader';
-import { WatchedPage } from './WatchedPage';
+import { type PageReader, WatchedPage } from './WatchedPage';
 
 const MAX_CONCURRENT_POLLS = 3;
 const MAX_CONCURRENT_SEARCH_POLLS = 1;
@@ -95,10 +95,11 @@ export class PageWatcher {
 
   /** Rereads the pages that `write` may have changed. */
   handleWrite(write: TableWrite): void {
-    const { keyBefore } = write;
+    // A poll may have read `keyAfter` between the COMMIT and the journalling of its stamp.
+    const keys = [write.keyBefore, write.keyAfter].filter((key) => key !== undefined);
     for (const { page, pageRequest, table, lookupTables } of this.entriesByQuery.values()) {
       const isSameTable = table === write.table;
-      const isShown = isSameTable && keyBefore !== undefined && page.mayShowRecord(keyBefore);
+      const isShown = isSameTable && keys.some((key) => page.mayShowRecord(key));
       const isAffected =
         isShown ||
         (isSameTable && canChangeMembership(pageRequest, write)) ||
@@ -124,11 +125,19 @@ export class PageWatcher {
   }
 
   private createPage(pageRequest: PageRequest): WatchedPage {
-    const readPage = (signal: AbortSignal) =>
-      this.catalog.withBinding(pageRequest.form, (binding) =>
-        this.reader.readPage(binding, pageRequest, pageRequest.q ? signal : undefined),
-      );
-    return new WatchedPage(readPage, pageRequest.q ? this.limitSearchPolls : this.limitPolls);
+    const { catalog, reader } = this;
+    const { form, q } = pageRequest;
+    const pageReader: PageReader = {
+      readPage: (signal) =>
+        catalog.withBinding(form, (binding) =>
+          reader.readPage(binding, pageRequest, q ? signal : undefined),
+        ),
+      readSignature: (signal) =>
+        catalog.withBinding(form, (binding) =>
+          reader.readSignature(binding, pageRequest, q ? signal : undefined),
+        ),
+    };
+    return new WatchedPage(pageReader, q ? this.limitSearchPolls : this.limitPolls);
   }
 
   private retainEntry(query: string, entry: WatchEntry): void {

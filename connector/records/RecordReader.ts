@@ -23,6 +23,18 @@ export interface SerializedPage {
   body: Buffer;
   etag: string;
   recordKeys: string[];
+  /** What `readSignature` returns until the page's rows, its form or the schema may have changed. */
+  getSignature(): string;
+}
+
+interface RowPage {
+  rows: SourceRow[];
+  nextCursor: string | null;
+}
+
+function computeSignature(binding: FormBinding, { rows, nextCursor }: RowPage): string {
+  const rowStates = rows.map((row) => [row.rowVersion, row.lookupTexts, row.formulaResults]);
+  return hash('sha1', JSON.stringify([binding.id, nextCursor, rowStates]));
 }
 
 export function createRecord(binding: FormBinding, row: SourceRow, stamp?: Stamp): FormRecord {
@@ -58,7 +70,19 @@ export class RecordReader {
     const records = this.createRecords(binding, rows);
     const body = serializePage({ records, nextCursor }, rows);
     const etag = `"${hash('sha1', body, 'base64url')}"`;
-    return { body, etag, recordKeys: records.map(({ key }) => key) };
+    const getSignature = () => computeSignature(binding, { rows, nextCursor });
+    return { body, etag, recordKeys: records.map(({ key }) => key), getSignature };
+  }
+
+  /** Costs less than `readPage`, because it decodes no values and reads no stamps. */
+  async readSignature(
+    binding: FormBinding,
+    request: PageRequest,
+    signal?: AbortSignal,
+  ): Promise<string> {
+    const query = createRowQuery(binding, request);
+    const rowPage = await this.readRowPage(binding.signatureSelection, query, signal);
+    return computeSignature(binding, rowPage);
   }
 
   async readRecord(binding: FormBinding, key: RowKey): Promise<FormRecord | null> {

@@ -8,35 +8,67 @@ afterEach(() => vi.useRealTimers());
 
 /** A page that takes `readDurationMs` of fake time to read. */
 function createWatchedPage(readDurationMs = 0, limitConcurrency = pLimit(1)) {
-  const stored = { etag: 'v1' };
-  const readPage = vi.fn(async () => {
-    const page = { etag: stored.etag };
+  const stored = { etag: 'v1', signature: 's1' };
+  const readStored = vi.fn(async () => {
+    const copy = { ...stored };
     if (readDurationMs > 0) await new Promise((resolve) => setTimeout(resolve, readDurationMs));
-    return page;
+    return copy;
   });
-  const page = new WatchedPage(readPage, limitConcurrency);
+  const readPage = vi.fn(async () => {
+    const { etag, signature } = await readStored();
+    return { etag, getSignature: () => signature };
+  });
+  const readSignature = async () => (await readStored()).signature;
+  const page = new WatchedPage({ readPage, readSignature }, limitConcurrency);
   const watch = (etag = 'v1', signal = new AbortController().signal) => {
     const onSettled = vi.fn();
     page.waitForChange(etag, signal).then(onSettled, onSettled);
     return onSettled;
   };
-  return { page, stored, readPage, watch };
+  return { page, stored, readStored, readPage, watch };
 }
 
 it('shares each poll among its requests', async () => {
-  const { readPage, watch } = createWatchedPage();
+  const { readStored, watch } = createWatchedPage();
   for (let index = 0; index < 100; index += 1) watch();
   await vi.advanceTimersByTimeAsync(0);
-  readPage.mockClear();
+  readStored.mockClear();
   await vi.advanceTimersByTimeAsync(1000);
-  expect(readPage).toHaveBeenCalledTimes(5);
+  expect(readStored).toHaveBeenCalledTimes(5);
+});
+
+it('polls only the signature while that is unchanged', async () => {
+  const { readPage, watch } = createWatchedPage();
+  watch();
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(readPage).toHaveBeenCalledOnce();
+});
+
+it('reads the page once a poll finds another signature', async () => {
+  const { stored, watch } = createWatchedPage();
+  const onSettled = watch();
+  await vi.advanceTimersByTimeAsync(1000);
+  Object.assign(stored, { etag: 'v2', signature: 's2' });
+  await vi.advanceTimersByTimeAsync(200);
+  expect(onSettled).toHaveBeenCalledWith(expect.objectContaining({ etag: 'v2' }));
+});
+
+it('notices a stamp that a write changed while no request was held', async () => {
+  const { page, stored, watch } = createWatchedPage();
+  watch('v1', AbortSignal.abort());
+  await vi.advanceTimersByTimeAsync(0);
+  stored.etag = 'v2';
+  page.handleWrite({ isUrgent: true });
+  const onSettled = watch();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(onSettled).toHaveBeenCalledWith(expect.objectContaining({ etag: 'v2' }));
 });
 
 it.each([true, false])('rereads at once after a write (isUrgent: %s)', async (isUrgent) => {
   const { page, stored, watch } = createWatchedPage();
   const onSettled = watch();
   await vi.advanceTimersByTimeAsync(0);
-  stored.etag = 'v2';
+  Object.assign(stored, { etag: 'v2', signature: 's2' });
   page.handleWrite({ isUrgent });
   await vi.advanceTimersByTimeAsync(0);
   expect(onSettled).toHaveBeenCalledWith(expect.objectContaining({ etag: 'v2' }));
@@ -73,30 +105,30 @@ it('never answers with a page older than the one that the device has', async () 
 });
 
 it('reads a one-second query every 11 seconds, however often its table is written', async () => {
-  const { page, readPage, watch } = createWatchedPage(1000);
+  const { page, readStored, watch } = createWatchedPage(1000);
   watch();
   for (let second = 0; second < 30; second += 1) {
     await vi.advanceTimersByTimeAsync(1000);
     page.handleWrite({ isUrgent: true });
   }
-  expect(readPage).toHaveBeenCalledTimes(3);
+  expect(readStored).toHaveBeenCalledTimes(3);
 });
 
 it('stops polling when no request is held', async () => {
-  const { readPage, watch } = createWatchedPage();
+  const { readStored, watch } = createWatchedPage();
   const controller = new AbortController();
   watch('v1', controller.signal);
   await vi.advanceTimersByTimeAsync(0);
   controller.abort();
   await vi.advanceTimersByTimeAsync(5000);
-  expect(readPage).toHaveBeenCalledOnce();
+  expect(readStored).toHaveBeenCalledOnce();
 });
 
 it('passes a failed poll to its requests', async () => {
-  const { readPage, watch } = createWatchedPage();
+  const { readStored, watch } = createWatchedPage();
   const onSettled = watch();
   const error = new Error('connection lost');
-  readPage.mockRejectedValue(error);
+  readStored.mockRejectedValue(error);
   await vi.advanceTimersByTimeAsync(200);
   expect(onSettled).toHaveBeenCalledWith(error);
 });

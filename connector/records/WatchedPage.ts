@@ -9,6 +9,11 @@ const POLL_INTERVAL_FACTOR = 10;
 /** A page that takes longer to read is only polled, however often its table is written. */
 const SLOW_READ_MS = 250;
 
+export interface PageReader {
+  readPage(signal: AbortSignal): Promise<SerializedPage>;
+  readSignature(signal: AbortSignal): Promise<string>;
+}
+
 interface HeldRequest {
   resolve(changedPage: SerializedPage | undefined): void;
   reject(error: unknown): void;
@@ -16,25 +21,25 @@ interface HeldRequest {
 
 /** One query that devices watch. All of its held requests share each read. */
 export class WatchedPage {
-  private readonly readPage: (signal: AbortSignal) => Promise<SerializedPage>;
+  private readonly reader: PageReader;
   private readonly limitConcurrency: LimitFunction;
   private readonly abortController = new AbortController();
   /** Each of these has the page with `latestEtag`, and waits for a different one. */
   private readonly heldRequests = new Set<HeldRequest>();
   private readonly read = coalesceCalls(() => this.readAndNotify());
   private latestEtag: string | undefined;
+  private latestSignature: string | undefined;
   private latestRecordKeys = new Set<string>();
   private lastReadDurationMs = Infinity;
   private costMs = 0;
   private pollTimer: NodeJS.Timeout | undefined;
   private isReadDue = false;
   private isReadQueued = false;
+  /** Since the last read began. Such a write may change only a stamp, which no signature covers. */
+  private isShownRowWritten = false;
 
-  constructor(
-    readPage: (signal: AbortSignal) => Promise<SerializedPage>,
-    limitConcurrency: LimitFunction,
-  ) {
-    this.readPage = readPage;
+  constructor(reader: PageReader, limitConcurrency: LimitFunction) {
+    this.reader = reader;
     this.limitConcurrency = limitConcurrency;
   }
 
@@ -64,6 +69,7 @@ export class WatchedPage {
 
   /** An urgent read skips the queue of polls and of pages that only may have changed. */
   handleWrite({ isUrgent }: { isUrgent: boolean }): void {
+    this.isShownRowWritten ||= isUrgent;
     if (this.costMs > SLOW_READ_MS) return;
     if (isUrgent && this.heldRequests.size > 0) void this.readForHeldRequests();
     else this.queueRead();
@@ -81,8 +87,22 @@ export class WatchedPage {
     this.isReadQueued = true;
     void this.limitConcurrency(async () => {
       this.isReadQueued = false;
-      if (this.isReadDue && this.heldRequests.size > 0) await this.readForHeldRequests();
+      if (this.isReadDue && this.heldRequests.size > 0) await this.pollPage();
     });
+  }
+
+  /** Reads the page unless its signature is unchanged. */
+  private async pollPage(): Promise<unknown> {
+    if (this.isShownRowWritten) return this.readForHeldRequests();
+    this.isReadDue = false;
+    const startTime = performance.now();
+    try {
+      const signature = await this.reader.readSignature(this.abortController.signal);
+      if (signature !== this.latestSignature) return await this.readForHeldRequests();
+      this.schedulePoll(performance.now() - startTime);
+    } catch (error) {
+      this.rejectRequests(error);
+    }
   }
 
   /** A failure reaches the held requests through `readAndNotify`. */
@@ -93,9 +113,11 @@ export class WatchedPage {
   private async readAndNotify(): Promise<SerializedPage> {
     clearTimeout(this.pollTimer);
     this.isReadDue = false;
+    this.isShownRowWritten = false;
     const startTime = performance.now();
     try {
-      const page = await this.readPage(this.abortController.signal);
+      const page = await this.reader.readPage(this.abortController.signal);
+      this.latestSignature = page.getSignature();
       if (page.etag !== this.latestEtag) {
         this.latestEtag = page.etag;
         this.latestRecordKeys = new Set(page.recordKeys);
@@ -104,10 +126,14 @@ export class WatchedPage {
       this.schedulePoll(performance.now() - startTime);
       return page;
     } catch (error) {
-      this.latestEtag = undefined;
-      this.releaseRequests((request) => request.reject(error));
+      this.rejectRequests(error);
       throw error;
     }
+  }
+
+  private rejectRequests(error: unknown): void {
+    this.latestEtag = undefined;
+    this.releaseRequests((request) => request.reject(error));
   }
 
   private releaseRequests(settleRequest: (request: HeldRequest) => void): void {
@@ -120,6 +146,7 @@ export class WatchedPage {
     this.costMs = Math.min(readDurationMs, this.lastReadDurationMs);
     this.lastReadDurationMs = readDurationMs;
     const intervalMs = Math.max(MIN_POLL_INTERVAL_MS, this.costMs * POLL_INTERVAL_FACTOR);
+    clearTimeout(this.pollTimer);
     this.pollTimer = setTimeout(() => this.queueRead(), intervalMs).unref();
   }
 }

@@ -82,6 +82,8 @@ export interface SourceRow {
   lookupTexts: Record<string, string>;
   /** Covers every column of the table, selected or not. */
   rowVersion: string;
+  /** In a workbook: the results of the row's formulas, which change under one `rowVersion`. */
+  formulaResults?: FieldValue[];
 }
 
 export type WriteValues = Record<string, FieldValue | Uint8Array>;

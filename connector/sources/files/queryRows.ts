@@ -110,6 +110,7 @@ export async function createRowConverter(tables: FileTable[], selection: RowSele
       }),
     ),
     rowVersion: selection.omitsRowVersion ? '' : computeRowVersion(table, row),
+    formulaResults: row.formulaIndexes?.map((index) => row.values[index] ?? null),
   });
 }
 
