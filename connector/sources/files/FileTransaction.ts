@@ -12,7 +12,7 @@ import type {
 import { SourceError } from '../SourceError';
 import type { FileDocument, FileDraft, FileRow, FileTable, ValuesByIndex } from './FileDocument';
 import { getNextSequenceValue } from './inferPrimaryKey';
-import { createRowConverter, findRow, queryRows } from './queryRows';
+import { createLookupReaders, createRowConverter, findRow, queryRows } from './queryRows';
 import { getRowIndex } from './RowIndex';
 import { getColumn, getColumns, getTable, type IndexedColumn } from './tableSchema';
 
@@ -143,7 +143,9 @@ export class FileTransaction implements SourceTransaction {
   }
 
   async #readStagedRow(selection: RowSelection, row: FileRow): Promise<SourceRow> {
-    const convertRow = await createRowConverter(this.#tables, selection);
+    const table = getTable(this.#tables, selection.table);
+    const lookupReaders = await createLookupReaders(this.#tables, selection);
+    const convertRow = createRowConverter(table, selection, lookupReaders);
     return convertRow(row);
   }
 }

@@ -1,3 +1,4 @@
+import { getOrCreate } from '@rowpad/protocol/getOrCreate';
 import { foldSearchText } from '@rowpad/protocol/search';
 
 import type { LookupJoin, RowKey, RowQuery, RowSelection, SourceRow } from '../Source';
@@ -31,13 +32,12 @@ async function createLookupReader(tables: FileTable[], table: FileTable, lookup:
   const textReaders = lookup.textColumns.map((name) => createColumnReader(lookupTable, name));
   const findText = (value: string) => {
     const lookupRow = lookupIndex.findFirstRow([value]);
-    return lookupRow && textReaders.flatMap((read) => read(lookupRow) ?? []).join(' ');
+    return lookupRow ? textReaders.flatMap((read) => read(lookupRow) ?? []).join(' ') : null;
   };
-  const textsByValue = new Map<string, string | undefined>();
+  const textsByValue = new Map<string, string | null>();
   const readText: TextReader = (row) => {
     const value = readValue(row) ?? '';
-    if (!textsByValue.has(value)) textsByValue.set(value, findText(value));
-    return textsByValue.get(value);
+    return getOrCreate(textsByValue, value, () => findText(value)) ?? undefined;
   };
   return [lookup.column, readText] as const;
 }
@@ -88,18 +88,20 @@ function createSearchPredicate(
     readers.some((read) => foldSearchText(read(row) ?? '').includes(searchText));
 }
 
-async function createLookupReaders(tables: FileTable[], selection: RowSelection) {
+export async function createLookupReaders(tables: FileTable[], selection: RowSelection) {
   const table = getTable(tables, selection.table);
   return new Map(
     await Promise.all(selection.lookups.map((lookup) => createLookupReader(tables, table, lookup))),
   );
 }
 
-export async function createRowConverter(tables: FileTable[], selection: RowSelection) {
-  const table = getTable(tables, selection.table);
+export function createRowConverter(
+  table: FileTable,
+  selection: RowSelection,
+  lookupReaders: Map<string, TextReader>,
+) {
   const columns = getColumns(table, selection.columns);
   const keyColumns = getColumns(table, selection.keyColumns);
-  const lookupReaders = await createLookupReaders(tables, selection);
   return (row: FileRow): SourceRow => ({
     key: getRowKey(row, keyColumns),
     values: Object.fromEntries(columns.map(({ name, index }) => [name, row.values[index] ?? null])),
@@ -121,8 +123,8 @@ export async function queryRows(
   signal?: AbortSignal,
 ): Promise<SourceRow[]> {
   const table = getTable(tables, selection.table);
-  const convertRow = await createRowConverter(tables, selection);
   const lookupReaders = await createLookupReaders(tables, selection);
+  const convertRow = createRowConverter(table, selection, lookupReaders);
   const matchesFilter = await createFilterPredicate(table, query.filter);
   const matchesSearch = createSearchPredicate(table, query.search, lookupReaders);
 
