@@ -52,8 +52,7 @@ export async function registerRateLimit(
 
 /** Refuses every request to a route of `scope` that has no valid token. */
 export function requireDeviceInScope(scope: FastifyInstance): void {
-  scope.addHook('preParsing', (request, _reply, _payload, done) => {
+  scope.addHook('preParsing', async (request) => {
     requireDevice(request);
-    done();
   });
 }
