@@ -132,3 +132,13 @@ it('passes a failed poll to its requests', async () => {
   await vi.advanceTimersByTimeAsync(200);
   expect(onSettled).toHaveBeenCalledWith(error);
 });
+
+it('passes a failed read of a changed page to its requests', async () => {
+  const { stored, readPage, watch } = createWatchedPage();
+  const onSettled = watch();
+  const error = new Error('connection lost');
+  stored.signature = 's2';
+  readPage.mockRejectedValue(error);
+  await vi.advanceTimersByTimeAsync(200);
+  expect(onSettled).toHaveBeenCalledWith(error);
+});
